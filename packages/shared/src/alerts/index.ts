@@ -1,0 +1,4 @@
+export * from './deliveries';
+export * from './emergencyContacts';
+export * from './push';
+export * from './schemas';

@@ -1,0 +1,4 @@
+export * from './requests';
+export * from './rules';
+export * from './schemas';
+export * from './slots';

@@ -1,0 +1,4 @@
+export * from './defaultCar';
+export * from './requests';
+export * from './schemas';
+export * from './status';

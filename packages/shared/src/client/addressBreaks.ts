@@ -1,0 +1,13 @@
+const ZERO_WIDTH_SPACE = '\u200B';
+const ADDRESS_PATTERN = /(@|:\/\/)\w/;
+// Leaves out the last dot, so that `.com` never starts a line.
+const SEPARATOR_PATTERN = /@|\/+|[._+](?=.*\.\w)/g;
+
+/** Lets each email address and URL in `text` wrap before a separator. Otherwise a long one breaks at any letter. */
+export function addAddressBreaks(text: string): string {
+  return text.replace(/\S+/g, word =>
+    ADDRESS_PATTERN.test(word)
+      ? word.replace(SEPARATOR_PATTERN, `${ZERO_WIDTH_SPACE}$&`)
+      : word
+  );
+}

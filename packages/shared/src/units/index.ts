@@ -1,0 +1,3 @@
+export * from './addOns';
+export * from './protocol';
+export * from './schemas';
