@@ -1,0 +1,3 @@
+export * from './fixtures';
+export * from './sockets';
+export * from './testServer';

@@ -1,0 +1,94 @@
+// The push that reports how a command ended.
+import type { CommandType, Locale } from '@fobless/shared';
+
+interface CommandResultTexts {
+  commandNames: Record<CommandType, string>;
+  done: string;
+  failed: string;
+  timeout: string;
+  mayHaveRun: string;
+  immobilizePending: string;
+}
+
+export const COMMAND_RESULT_TEXTS: Record<Locale, CommandResultTexts> = {
+  en: {
+    commandNames: {
+      lock: 'Lock',
+      unlock: 'Unlock',
+      hazards: 'Hazards',
+      startPermit: 'Start permit',
+      immobilize: 'Immobilize',
+      release: 'Release immobilizer',
+      remoteStart: 'Remote start',
+      heater: 'Heater',
+      siren: 'Siren',
+    },
+    done: 'Done. The car confirmed it.',
+    failed: "That didn't work. Open Fobless to check the car.",
+    timeout: 'Car not reachable; try again.',
+    mayHaveRun:
+      "The car didn't confirm it, but it may have worked. Check the car's status.",
+    immobilizePending:
+      'Car not reachable. Fobless will try again as soon as it connects.',
+  },
+  de: {
+    commandNames: {
+      lock: 'Verriegeln',
+      unlock: 'Entriegeln',
+      hazards: 'Warnblinker',
+      startPermit: 'Startfreigabe',
+      immobilize: 'Wegfahrsperre aktivieren',
+      release: 'Wegfahrsperre aufheben',
+      remoteStart: 'Fernstart',
+      heater: 'Standheizung',
+      siren: 'Sirene',
+    },
+    done: 'Erledigt. Das Auto hat es bestätigt.',
+    failed: 'Das hat nicht geklappt. Öffne Fobless und prüfe das Auto.',
+    timeout: 'Auto nicht erreichbar; versuche es erneut.',
+    mayHaveRun:
+      'Das Auto hat es nicht bestätigt, aber vielleicht hat es geklappt. Prüfe den Status.',
+    immobilizePending:
+      'Auto nicht erreichbar. Fobless versucht es erneut, sobald es sich verbindet.',
+  },
+  pl: {
+    commandNames: {
+      lock: 'Zamknięcie',
+      unlock: 'Otwarcie',
+      hazards: 'Światła awaryjne',
+      startPermit: 'Zgoda na start',
+      immobilize: 'Blokada rozruchu',
+      release: 'Zdjęcie blokady rozruchu',
+      remoteStart: 'Zdalny rozruch',
+      heater: 'Ogrzewanie postojowe',
+      siren: 'Syrena',
+    },
+    done: 'Gotowe. Auto potwierdziło polecenie.',
+    failed: 'Nie udało się. Otwórz Fobless i sprawdź auto.',
+    timeout: 'Brak łączności z autem; spróbuj ponownie.',
+    mayHaveRun:
+      'Auto nie potwierdziło polecenia, ale mogło je wykonać. Sprawdź jego stan.',
+    immobilizePending:
+      'Brak łączności z autem. Fobless ponowi próbę, gdy tylko auto się połączy.',
+  },
+  cs: {
+    commandNames: {
+      lock: 'Zamknutí',
+      unlock: 'Odemknutí',
+      hazards: 'Výstražná světla',
+      startPermit: 'Povolení startu',
+      immobilize: 'Zablokování startu',
+      release: 'Odblokování startu',
+      remoteStart: 'Dálkový start',
+      heater: 'Nezávislé topení',
+      siren: 'Siréna',
+    },
+    done: 'Hotovo. Auto příkaz potvrdilo.',
+    failed: 'Nepodařilo se. Otevřete Fobless a zkontrolujte auto.',
+    timeout: 'Auto není dostupné; zkuste to znovu.',
+    mayHaveRun:
+      'Auto příkaz nepotvrdilo, ale mohlo ho provést. Zkontrolujte jeho stav.',
+    immobilizePending:
+      'Auto není dostupné. Fobless to zkusí znovu, jakmile se auto připojí.',
+  },
+};

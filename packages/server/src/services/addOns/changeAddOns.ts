@@ -1,0 +1,56 @@
+import { ADD_ONS, getAddOnState, normalizeCode } from '@fobless/shared';
+import type { AddOn } from '@fobless/shared';
+import type { Database } from '../../db/query';
+import { publishSignals } from '../../db/signals';
+import { ApiError, createNotFoundError } from '../../helpers/ApiError';
+import { lockUnit, updateAddOns } from './queries';
+import type { LockedUnit } from './queries';
+
+interface AddOnChanges {
+  activate: AddOn[];
+  deactivate: AddOn[];
+}
+
+export async function getLockedUnit(
+  db: Database,
+  serial: string
+): Promise<LockedUnit> {
+  const unit = await lockUnit(db, normalizeCode(serial));
+  if (!unit) {
+    throw createNotFoundError('Unit', serial);
+  }
+  return unit;
+}
+
+function assertAddOnSupported(unit: LockedUnit, addOn: AddOn): void {
+  const state = getAddOnState(unit, addOn);
+  if (state === 'tierUnsupported' || state === 'commandUnsupported') {
+    throw new ApiError(
+      state,
+      `Unit ${unit.serial} (tier ${unit.tier}) supports no command of add-on ${addOn}`
+    );
+  }
+}
+
+/** Returns the unit's add-ons after the change. */
+export async function changeAddOns(
+  db: Database,
+  unit: LockedUnit,
+  { activate, deactivate }: AddOnChanges
+): Promise<AddOn[]> {
+  for (const addOn of activate) {
+    assertAddOnSupported(unit, addOn);
+  }
+  const addOns = ADD_ONS.filter(
+    addOn =>
+      activate.includes(addOn) ||
+      (unit.addOns.includes(addOn) && !deactivate.includes(addOn))
+  );
+  await updateAddOns(db, unit.id, addOns);
+  if (unit.carId) {
+    await publishSignals(db, [
+      { type: 'carResourceChanged', carId: unit.carId, resourceType: 'cars' },
+    ]);
+  }
+  return addOns;
+}
