@@ -1,0 +1,18 @@
+import { accountApi } from '../store/accountApi';
+import { useConnectionMonitoring } from './useConnectionMonitoring';
+import { useAccessSchedule } from './useAccessSchedule';
+import { useEventStream } from './useEventStream';
+import { usePushMessages } from './usePushMessages';
+import { usePushRegistration } from './usePushRegistration';
+import { useLocaleUpload } from './useSettings';
+
+/** The background work of a signed-in app. */
+export function useSessionEffects(): void {
+  accountApi.endpoints.getUser.useQuerySubscription();
+  useAccessSchedule();
+  useEventStream();
+  useConnectionMonitoring();
+  usePushRegistration();
+  usePushMessages();
+  useLocaleUpload();
+}

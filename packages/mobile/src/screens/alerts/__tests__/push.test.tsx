@@ -1,0 +1,125 @@
+import { raiseTestAlert } from '@fobless/dev/src/testing/alerts';
+import { addDriver, createBooking } from '@fobless/dev/src/testing/sharing';
+import { DAY_MS, HOUR_MS } from '@fobless/shared';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  backend,
+  launchApp,
+  launchDashboard,
+  pressControl,
+} from '../../../__tests__/support';
+import { setAppState } from '../../../__tests__/support/appState';
+import { setUpRequestLog } from '../../../__tests__/support/requests';
+
+const { waitForResponse } = setUpRequestLog();
+
+async function launchRegisteredApp() {
+  const app = await launchDashboard();
+  await waitForResponse('/push-registration');
+  return app;
+}
+
+async function waitForNotification({ pushChannel, notifications }) {
+  await waitFor(async () => {
+    await pushChannel.deliverPushes(backend.simulatorUrl);
+    expect(notifications.shownMessages).toHaveLength(1);
+  });
+  return notifications.shownMessages[0];
+}
+
+describe('Push permission', () => {
+  it('is requested only once the user has a car', async () => {
+    const owner = await backend.createUser();
+    const { notifications } = await launchApp({ user: owner });
+    await screen.findByText('Add your first car.');
+    expect(notifications.isPermissionRequested).toBe(false);
+
+    await backend.pairCar({ owner });
+
+    await waitFor(() => expect(notifications.isPermissionRequested).toBe(true));
+  });
+
+  it("has a banner on Alerts until it is granted in the system's settings", async () => {
+    const { phone } = await launchDashboard({
+      switches: { notifications: false },
+    });
+    await pressControl(/^Alerts/);
+    const banner = await screen.findByText('Alarms will only show in the app');
+
+    await setAppState('background');
+    phone.switches.notifications.setIsOn(true);
+    await setAppState('active');
+
+    await waitFor(() => expect(banner).not.toBeOnTheScreen());
+  });
+});
+
+describe('Push registration', () => {
+  it("names the channels in the user's language", async () => {
+    const user = await backend.createUser({ locale: 'de' });
+    const phone = await launchApp({ user, languageTags: ['de-DE'] });
+
+    await waitForResponse('/push-registration');
+
+    expect(phone.notifications.channelNames).toContain('Unfälle');
+  });
+
+  it('ends when the server ends the session', async () => {
+    const { owner, phone } = await launchRegisteredApp();
+
+    await backend.callApi(owner, 'POST', '/auth/logout');
+
+    await waitFor(() => expect(phone.pushChannel.deviceToken).toBeNull());
+  });
+});
+
+describe('A notification', () => {
+  it('opens its alert from a cold start, before the cars have loaded', async () => {
+    const { owner, car } = await backend.pairCar();
+    const alert = await raiseTestAlert(backend, { owner, car }, 'tow');
+
+    const phone = await launchApp({ user: owner });
+    phone.notifications.openMessage({
+      target: { screen: 'alert', carId: car.id, alertId: alert.id },
+    });
+
+    expect(
+      await screen.findByRole('img', { name: 'Towing detected' })
+    ).toBeOnTheScreen();
+  });
+
+  it('opens a booking request when it is tapped', async () => {
+    const { owner, car, phone } = await launchRegisteredApp();
+    const { driver } = await addDriver(backend, owner, car, {
+      requiresBooking: true,
+    });
+    const startMs = Date.now() + DAY_MS;
+    await createBooking(backend, driver, {
+      carId: car.id,
+      startAt: new Date(startMs).toISOString(),
+      endAt: new Date(startMs + HOUR_MS).toISOString(),
+    });
+
+    phone.notifications.openMessage(await waitForNotification(phone));
+
+    expect(
+      await screen.findByRole('heading', {
+        name: 'Bookings',
+        includeHiddenElements: true,
+      })
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a command that ends while the app is in the background', async () => {
+    const { car, phone } = await launchRegisteredApp();
+    await backend.runSimulatorAction(car, 'offline');
+    await pressControl('Unlock');
+
+    await setAppState('background');
+    await backend.runSimulatorAction(car, 'offline');
+
+    expect(await waitForNotification(phone)).toMatchObject({
+      target: { screen: 'car', carId: car.id },
+    });
+  });
+});

@@ -1,0 +1,80 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  backend,
+  fillFields,
+  launchDashboard,
+  pressControl,
+} from '../../../__tests__/support';
+
+async function openCarDetails() {
+  const { owner, car } = await launchDashboard();
+  await pressControl(/Car details/);
+  return () => backend.callApi(owner, 'GET', `/cars/${car.id}`);
+}
+
+describe('Car details', () => {
+  it('saves a price typed with a decimal comma', async () => {
+    await openCarDetails();
+    await pressControl('Edit details');
+
+    await fillFields({ 'Price per litre': '1,729' });
+    await pressControl('Save');
+
+    expect(await screen.findByText('1.729 EUR')).toBeOnTheScreen();
+  });
+
+  it('saves a time zone that was found by its city', async () => {
+    const getStoredCar = await openCarDetails();
+    await pressControl('Edit details');
+
+    await pressControl(/^Time zone:/);
+    await fillFields({ 'Search for a city': 'são paulo' });
+    fireEvent.press(await screen.findByRole('radio', { name: /Sao Paulo/ }));
+    await pressControl('Save');
+
+    await waitFor(async () =>
+      expect((await getStoredCar()).timeZone).toBe('America/Sao_Paulo')
+    );
+  });
+
+  it('saves the start permit setting', async () => {
+    const getStoredCar = await openCarDetails();
+
+    fireEvent(
+      await screen.findByRole('switch', { name: 'Require a start permit' }),
+      'valueChange',
+      true
+    );
+
+    await waitFor(async () =>
+      expect((await getStoredCar()).isStartPermitRequired).toBe(true)
+    );
+  });
+
+  it("offers the export of this car's whole logbook before deleting it", async () => {
+    const { car, phone } = await launchDashboard();
+    const { portalUrl } = await backend.callApi(null, 'GET', '/server-info');
+    await pressControl(/Car details/);
+    await pressControl('Delete car');
+
+    fireEvent.press(
+      await screen.findByRole('button', {
+        name: 'Export the logbook first',
+        disabled: false,
+      })
+    );
+
+    expect(phone.links.outgoingItems).toEqual([
+      `${portalUrl}?car=${car.id}&period=all`,
+    ]);
+  });
+
+  it('shows a new activation code after deleting the car', async () => {
+    await openCarDetails();
+
+    await pressControl('Delete car');
+    await pressControl('Delete for good');
+
+    expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,141 @@
+// The commands that the user started on this phone, and what the command sheet shows.
+import { getRequestError, isFinalCommandState } from '@fobless/shared';
+import type { Car, CarStatus, Command, CommandState } from '@fobless/shared';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import { isInconclusive } from '../helpers/commandRun';
+import type { CommandRun, ConfirmedCommandType } from '../helpers/commandRun';
+import { carsApi } from './carsApi';
+import { isStatusAction } from './carsSlice';
+
+export interface CommandConfirmation {
+  car: Car;
+  type: ConfirmedCommandType;
+}
+
+type CommandSheetContent =
+  { confirmation: CommandConfirmation } | { commandId: string };
+
+interface CommandsState {
+  runsById: Record<string, CommandRun>;
+  /** Kept after closing, so that the sheet does not go blank while it slides away. */
+  sheetContent: CommandSheetContent | null;
+  isSheetOpen: boolean;
+  /** When each car confirmed a start permit that it has not used yet. No unit reports this. */
+  permitTimesByCarId: Record<string, string | undefined>;
+}
+
+const initialState: CommandsState = {
+  runsById: {},
+  sheetContent: null,
+  isSheetOpen: false,
+  permitTimesByCarId: {},
+};
+
+const UNFINISHED_STATES: CommandState[] = ['queued', 'sent', 'acked'];
+
+const { createCommand, getCommand, listCars } = carsApi.endpoints;
+
+export const commandReceived = createAction<Command>('commands/received');
+
+/** Events and polls can overtake each other, so only a later state is taken. */
+function isLaterState(state: CommandState, knownState: CommandState): boolean {
+  return (
+    !isFinalCommandState(knownState) &&
+    (isFinalCommandState(state) ||
+      UNFINISHED_STATES.indexOf(state) > UNFINISHED_STATES.indexOf(knownState))
+  );
+}
+
+function removeEndedPermit(
+  state: CommandsState,
+  status: CarStatus | null
+): void {
+  if (status?.engineOn || status?.immobilized) {
+    state.permitTimesByCarId[status.carId] = undefined;
+  }
+}
+
+export const commandsSlice = createSlice({
+  name: 'commands',
+  initialState,
+  reducers: {
+    confirmationRequested(
+      state,
+      { payload }: PayloadAction<CommandConfirmation>
+    ) {
+      state.sheetContent = { confirmation: payload };
+      state.isSheetOpen = true;
+    },
+    commandStarted(state, { payload: run }: PayloadAction<CommandRun>) {
+      // A run with a final state has reported its outcome, and cannot change.
+      const openEntries = Object.entries(state.runsById).filter(
+        ([, { command }]) => !command || !isFinalCommandState(command.state)
+      );
+      state.runsById = { ...Object.fromEntries(openEntries), [run.id]: run };
+      state.sheetContent = { commandId: run.id };
+      state.isSheetOpen = true;
+    },
+    commandSheetClosed(state) {
+      state.isSheetOpen = false;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addMatcher(getCommand.matchRejected, (state, { meta, payload }) => {
+        const run = state.runsById[meta.arg.originalArgs];
+        if (run && payload && !isInconclusive(payload)) {
+          run.requestError = payload;
+        }
+      })
+      .addMatcher(createCommand.matchRejected, (state, { meta, payload }) => {
+        const run = state.runsById[meta.arg.originalArgs.id];
+        if (run && !run.command) {
+          run.requestError = getRequestError(payload);
+        }
+      })
+      .addMatcher(
+        isAnyOf(
+          commandReceived,
+          createCommand.matchFulfilled,
+          getCommand.matchFulfilled
+        ),
+        (state, { payload: command }) => {
+          const run = state.runsById[command.id];
+          if (
+            run &&
+            (!run.command || isLaterState(command.state, run.command.state))
+          ) {
+            run.command = command;
+            run.requestError = null;
+            if (command.type === 'startPermit' && command.state === 'done') {
+              state.permitTimesByCarId[command.carId] = command.updatedAt;
+            }
+          }
+        }
+      )
+      .addMatcher(isStatusAction, (state, { payload: status }) =>
+        removeEndedPermit(state, status)
+      )
+      .addMatcher(listCars.matchFulfilled, (state, { payload: cars }) =>
+        cars.forEach(car => removeEndedPermit(state, car.status))
+      ),
+});
+
+export const { confirmationRequested, commandStarted, commandSheetClosed } =
+  commandsSlice.actions;
+
+export interface CommandSheetState {
+  isOpen: boolean;
+  confirmation?: CommandConfirmation;
+  run?: CommandRun;
+}
+
+export function selectCommandSheet(state: {
+  commands: CommandsState;
+}): CommandSheetState {
+  const { isSheetOpen: isOpen, sheetContent, runsById } = state.commands;
+  return sheetContent && 'commandId' in sheetContent
+    ? { isOpen, run: runsById[sheetContent.commandId] }
+    : { isOpen, ...sheetContent };
+}
