@@ -1,0 +1,5 @@
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}

@@ -1,0 +1,5 @@
+import { usePortalSelector } from './usePortalStore';
+
+export function useIsOnline(): boolean {
+  return usePortalSelector(state => state.api.config.online);
+}

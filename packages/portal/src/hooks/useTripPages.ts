@@ -1,0 +1,45 @@
+import { getRemoteData } from '@fobless/shared';
+import type { RemoteData, Trip } from '@fobless/shared';
+import { useState } from 'react';
+import type { Filters } from '../helpers/filters';
+import { tripsApi } from '../store/tripsApi';
+
+const TRIPS_PER_PAGE = 50;
+
+export interface TripPages extends RemoteData<Trip[]> {
+  pageNumber: number;
+  pageCount: number;
+  /** Each is undefined if there is no such page. */
+  showPreviousPage?: () => void;
+  showNextPage?: () => void;
+}
+
+/** Holds one page at a time, so a long logbook renders as fast as a short one. */
+export function useTripPages(filters: Filters, tripCount: number): TripPages {
+  // The cursor of each page after the first, up to the current one.
+  const [cursors, setCursors] = useState<string[]>([]);
+  const page = getRemoteData(
+    tripsApi.useListTripsQuery({
+      ...filters,
+      limit: TRIPS_PER_PAGE,
+      cursor: cursors.at(-1),
+    })
+  );
+  const nextCursor = page.data?.nextCursor;
+  const pageNumber = cursors.length + 1;
+  return {
+    ...page,
+    data: page.data?.items,
+    pageNumber,
+    // Edits can take trips out of the filters, and so out of `tripCount`.
+    pageCount: Math.max(
+      Math.ceil(tripCount / TRIPS_PER_PAGE),
+      nextCursor ? pageNumber + 1 : pageNumber
+    ),
+    showPreviousPage:
+      pageNumber > 1 ? () => setCursors(cursors.slice(0, -1)) : undefined,
+    showNextPage: nextCursor
+      ? () => setCursors([...cursors, nextCursor])
+      : undefined,
+  };
+}

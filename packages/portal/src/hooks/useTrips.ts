@@ -1,0 +1,53 @@
+import { getRemoteData } from '@fobless/shared';
+import type {
+  LogbookQuery,
+  LogbookTotals,
+  RemoteData,
+  TripDetails,
+  TripDriver,
+  Usage,
+} from '@fobless/shared';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useSelectedCar } from '../context/CarContext';
+import type { Filters } from '../helpers/filters';
+import { waitForQueuedDrafts } from '../store/saveQueuedDrafts';
+import { tripsApi } from '../store/tripsApi';
+import { useAction } from './useAction';
+import type { Action } from './useAction';
+import { usePortalStore } from './usePortalStore';
+import { useSettings } from './useSettings';
+
+export function useLogbookTotals(filters: Filters): RemoteData<LogbookTotals> {
+  return getRemoteData(tripsApi.useGetTotalsQuery(filters));
+}
+
+export function useUsage({ carId, period }: Filters): RemoteData<Usage> {
+  return getRemoteData(tripsApi.useGetUsageQuery({ carId, period }));
+}
+
+/** Requests nothing while `tripId` is null. */
+export function useTripDetails(tripId: string | null): RemoteData<TripDetails> {
+  return getRemoteData(tripsApi.useGetTripQuery(tripId ?? skipToken));
+}
+
+/** The selected car's drivers. Every row uses it, so mounting does not refetch. */
+export function useDrivers(): TripDriver[] {
+  const { car } = useSelectedCar();
+  const query = tripsApi.useListDriversQuery(car.id, {
+    refetchOnMountOrArgChange: false,
+  });
+  return query.currentData ?? [];
+}
+
+export function useLogbookExport(
+  filters: Filters
+): Action<[format: LogbookQuery['format']]> {
+  const store = usePortalStore();
+  const { locale } = useSettings();
+  const [downloadLogbook] = tripsApi.useDownloadLogbookMutation();
+  return useAction(async format => {
+    // The click that starts an export also commits the field that had the focus.
+    await waitForQueuedDrafts(store);
+    await downloadLogbook({ ...filters, format, locale }).unwrap();
+  });
+}

@@ -1,0 +1,6 @@
+.launch {
+  display: grid;
+  place-items: center;
+  height: 100dvh;
+  color: var(--text-secondary);
+}

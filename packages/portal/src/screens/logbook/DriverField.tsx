@@ -1,0 +1,53 @@
+import type { Trip } from '@fobless/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field } from '../../components/Field';
+import { Select } from '../../components/Select';
+import { useDriverChoices } from '../../hooks/useDriverChoices';
+import { useTripField } from '../../hooks/useTripField';
+
+interface DriverFieldProps {
+  trip: Trip;
+  variant: 'field' | 'cell';
+  /** The holder of the booking in which the trip started. */
+  suggestedUserId?: string;
+}
+
+export function DriverField({
+  trip,
+  variant,
+  suggestedUserId,
+}: DriverFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { value, errorText, saveValue } = useTripField(trip, 'driverUserId');
+  const { drivers, canChange } = useDriverChoices(trip);
+  const options = drivers.map(({ id, displayName }) => ({
+    value: id,
+    label:
+      id === suggestedUserId
+        ? t('logbook.suggestedDriver', { displayName })
+        : displayName,
+  }));
+  return (
+    <Field
+      label={t('logbook.fields.driver')}
+      isLabelHidden={variant === 'cell'}
+      errorText={errorText}
+    >
+      {controlProps => (
+        <Select
+          {...controlProps}
+          variant={variant}
+          tone={value ? undefined : 'warning'}
+          isReadOnly={!canChange}
+          value={value}
+          options={[
+            ...options,
+            { value: '', label: t('logbook.unknownDriver') },
+          ]}
+          onChange={saveValue}
+        />
+      )}
+    </Field>
+  );
+}
