@@ -1,0 +1,238 @@
+import AxeBuilder from '@axe-core/playwright';
+import { createLogbook, MARCH_2024 } from '../support/logbook';
+import { expect, test } from '../support/portalFixtures';
+
+test('signs in, edits a trip and downloads both files', async ({
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ tripCount: 1 });
+  await portal.getField('Origin').fill('Praha');
+  await portal.getField('Destination').fill('Plzeň');
+  await portal.getField('Driver').selectOption('Anna Nováková');
+  await portal.getField('Purpose').selectOption('Business');
+  await portal.getField('Note').fill('Client visit');
+
+  const csv = await portal.downloadFile('CSV');
+  const xlsx = await portal.downloadFile('Export XLSX');
+
+  expect(csv.content.toString()).toContain(
+    '1,2024-03-01,09:00,10:00,Anna Nováková,Praha,Plzeň,1000,1100,100,6.5,6.5,10.73,Business,Client visit,'
+  );
+  expect(xlsx.name).toBe('Logbook-4AX-2291-2024-03-01-2024-03-31.xlsx');
+  expect(xlsx.content.toString()).toContain('xl/workbook.xml');
+});
+
+test("exports the filtered trips in the portal's language", async ({
+  page,
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ tripCount: 3 });
+  await portal.getField('Period').click();
+  await page.getByRole('option', { name: 'Choose dates…' }).click();
+  await portal.getField('First day').fill('2024-03-02');
+  await portal.clickButton('Apply');
+  await portal.openAccount();
+  await portal.getField('Language').selectOption('Čeština');
+  await page.reload();
+
+  const { content } = await portal.downloadFile('CSV');
+
+  expect(content.toString().trim().split('\r\n').slice(1)).toEqual([
+    '1;02.03.2024;09:00;10:00;Neznámý;;;1200;1300;100;6,5;6,5;10,73;Neurčeno;;',
+  ]);
+});
+
+test('sets the purpose of the trips on all pages', async ({
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ tripCount: 52 });
+  await portal.clickButton('Older trips');
+  await expect(portal.getTrip(1)).toContainText('1,000.0');
+
+  await portal.getField('Select the trips on this page').click();
+  await portal.clickButton('Select all pages');
+  await portal.clickButton('Business');
+
+  await expect(portal.getField('Totals')).toContainText('Business5,200.0 km');
+});
+
+test('says that every trip has a purpose once the review is done', async ({
+  page,
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook();
+  await page.getByRole('link', { name: 'Review 2 trips' }).click();
+  await expect(portal.getField('Filter by purpose')).toHaveValue('unset');
+  await expect(portal.getTrip(1)).toBeVisible();
+
+  await portal.getField('Select the trips on this page').click();
+  await portal.clickButton('Business');
+
+  await expect(portal.getText('Every trip has a purpose')).toBeVisible();
+});
+
+test('selects a range of trips with the keyboard', async ({
+  page,
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ tripCount: 4 });
+  await portal.getField('Select the trips on this page').focus();
+
+  for (const key of [
+    'ArrowDown',
+    'Space',
+    'ArrowDown',
+    'ArrowDown',
+    'Shift+Space',
+  ]) {
+    await page.keyboard.press(key);
+  }
+
+  await expect(portal.getText('3 selected')).toBeVisible();
+});
+
+test('moves the cost of an Unknown trip to its driver', async ({
+  page,
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook();
+  await page.getByRole('link', { name: 'Usage' }).click();
+
+  await page.getByRole('link', { name: 'Assign 2 trips' }).click();
+  await portal.getField('Driver').first().selectOption('Anna Nováková');
+  await page.goBack();
+
+  await expect(page.getByRole('row', { name: 'Anna Nováková' })).toContainText(
+    '50%€10.73'
+  );
+});
+
+test('shows no amount when no trip has a cost', async ({
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ details: { fuelPricePerLitre: null } });
+
+  await expect(portal.getField('Totals')).toContainText('Cost–');
+});
+
+test('saves an edit made offline once the connection is back', async ({
+  context,
+  portal,
+  openLogbook,
+}) => {
+  const { getNewestTrip } = await openLogbook({ tripCount: 1 });
+  await context.setOffline(true);
+  await portal.getField('Purpose').selectOption('Private');
+  await portal.getText('Not saved yet').waitFor();
+
+  await context.setOffline(false);
+
+  await expect.poll(getNewestTrip).toMatchObject({ purpose: 'private' });
+});
+
+test('saves an edit after its ended session is renewed', async ({
+  page,
+  portal,
+  openLogbook,
+}) => {
+  const { owner, getNewestTrip } = await openLogbook({ tripCount: 1 });
+  await portal.getField('Note').fill('Client visit');
+  await portal.revokeSession(owner);
+  await page.keyboard.press('Enter');
+
+  await portal.submitCredentials(owner);
+
+  await expect.poll(getNewestTrip).toMatchObject({ note: 'Client visit' });
+});
+
+test('saves typed text when the trip dialog is closed', async ({
+  page,
+  portal,
+  openLogbook,
+}) => {
+  const { getNewestTrip } = await openLogbook();
+  await portal.openTrip(0);
+  await portal.getField('Note', page.getByRole('dialog')).fill('Client visit');
+
+  await page.keyboard.press('Escape');
+
+  await expect.poll(getNewestTrip).toMatchObject({ note: 'Client visit' });
+});
+
+test('signs in by a link that was opened before, with the plate', async ({
+  page,
+  backend,
+  portal,
+}) => {
+  const owner = await backend.createUser({ isEmailConfirmed: false });
+  await backend.pairCar({ owner });
+  await portal.openPage();
+  await portal.getField('Email').fill(owner.email);
+  await portal.clickButton('Email me a sign-in link');
+  await portal.getText('Check your email').waitFor();
+  await portal.openPage(
+    `/sign-in?code=${await backend.getMailedCode(owner.email)}`
+  );
+  await page.reload();
+
+  await portal.clickButton('Sign in');
+  await portal.getField('Plate').fill('4ax2291');
+  await portal.clickButton('Sign in');
+
+  await expect(page).toHaveTitle('Logbook · Fobless');
+});
+
+test('stays signed out after a reload', async ({ page, backend, portal }) => {
+  await portal.signIn(await backend.createUser());
+  await portal.openAccount();
+
+  await portal.clickButton('Sign out');
+  await portal.getField('Email').waitFor();
+  await page.reload();
+
+  await expect(page).toHaveTitle('Sign in · Fobless');
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`passes axe on each page in ${colorScheme}`, async ({
+    page,
+    stack,
+    backend,
+    portal,
+  }) => {
+    async function assertAccessible(visibleText) {
+      await portal.getText(visibleText).first().waitFor();
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .analyze();
+      expect.soft(violations, visibleText).toEqual([]);
+    }
+    const { owner } = await createLogbook({ stack, backend }, { gapKm: 12 });
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+
+    await portal.openPage('/sign-in?code=UNUSED');
+    await assertAccessible('Sign in with your link');
+    await portal.openPage(MARCH_2024);
+    await assertAccessible('Password');
+    await portal.submitCredentials(owner);
+    await portal.getTrip(0).getByRole('checkbox').click();
+    await assertAccessible('Review 2 trips');
+    await portal.clickButton('Business');
+    await portal.getText('Saved').waitFor();
+    await page.setViewportSize({ width: 320, height: 1400 });
+    await assertAccessible('Review 1 trip');
+    await portal.openTrip(0);
+    await assertAccessible('Edit history');
+    await portal.openPage(`/usage${MARCH_2024}`);
+    await assertAccessible('Total fuel cost');
+    await portal.openAccount();
+    await assertAccessible('Sign out');
+  });
+}

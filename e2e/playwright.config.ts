@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+// The headless shell has no browser window to draw, so it comes first.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+];
+
+function findChromium() {
+  const chromiumPath = process.env.PATH.split(path.delimiter)
+    .flatMap(directory =>
+      CHROMIUM_COMMANDS.map(name => path.join(directory, name))
+    )
+    .find(existsSync);
+  if (!chromiumPath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.'
+    );
+  }
+  return chromiumPath;
+}
+
+export default defineConfig({
+  globalSetup: './support/buildPreview.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Prague',
+    actionTimeout: 20_000,
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH || findChromium(),
+    },
+  },
+  projects: [
+    { name: 'benchmarks', testMatch: '*.bench.ts', timeout: 300_000 },
+    { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'screenshots', testDir: 'screens', use: { deviceScaleFactor: 2 } },
+  ],
+});
