@@ -1,11 +1,11 @@
-// `npm run unit:create`: provisions units and prints one JSON line for each.
+// `npm run unit:create`: provisions units, with one result for each.
 import { tierSchema } from '@fobless/shared';
 import { z } from 'zod';
 import { provisionTracker } from '../gateway/teltonika/provisioning';
 import { imeiSchema, outputNumberSchema } from '../gateway/teltonika/schemas';
 import { provisionUnit } from '../services/units/provisioning';
+import { defineScript } from './defineScript';
 import { addOnListOptionSchema } from './options';
-import { runScript } from './runScript';
 
 const MAX_UNIT_COUNT = 100_000;
 
@@ -41,18 +41,20 @@ const optionsSchema = z
     }
   );
 
-runScript(optionsSchema, async (pool, options) => {
-  const unitOptions = { tier: options.tier, addOns: options['add-ons'] };
-  const trackerOptions = options.imei && {
-    ...unitOptions,
-    imei: options.imei,
-    sirenOutput: options['siren-output'] ?? null,
-    heaterOutput: options['heater-output'] ?? null,
-  };
-  for (let index = 0; index < options['unit-count']; index += 1) {
-    const credentials = await (trackerOptions
-      ? provisionTracker(pool, trackerOptions, new Date())
-      : provisionUnit(pool, unitOptions, new Date()));
-    console.log(JSON.stringify(credentials));
+export const createUnitScript = defineScript(
+  optionsSchema,
+  async function* (pool, options) {
+    const unitOptions = { tier: options.tier, addOns: options['add-ons'] };
+    const trackerOptions = options.imei && {
+      ...unitOptions,
+      imei: options.imei,
+      sirenOutput: options['siren-output'] ?? null,
+      heaterOutput: options['heater-output'] ?? null,
+    };
+    for (let index = 0; index < options['unit-count']; index += 1) {
+      yield await (trackerOptions
+        ? provisionTracker(pool, trackerOptions, new Date())
+        : provisionUnit(pool, unitOptions, new Date()));
+    }
   }
-});
+);

@@ -1,5 +1,4 @@
-// `npm run unit:replace-secret`: gives a unit a new activation code or key, and
-// prints it as one JSON line.
+// `npm run unit:replace-secret`: gives a unit a new activation code or key.
 import { z } from 'zod';
 import { runInTransaction } from '../db/query';
 import { getLockedUnit } from '../services/addOns/changeAddOns';
@@ -7,22 +6,24 @@ import {
   replaceActivationCode,
   replaceUnitKey,
 } from '../services/units/replaceSecrets';
-import { runScript } from './runScript';
+import { defineScript } from './defineScript';
 
 const optionsSchema = z.object({
   serial: z.string('required'),
   secret: z.enum(['activation-code', 'key']),
 });
 
-runScript(optionsSchema, async (pool, { serial, secret }) => {
-  const result = await runInTransaction(pool, async db => {
-    const unit = await getLockedUnit(db, serial);
-    return secret === 'key'
-      ? { serial: unit.serial, unitKey: await replaceUnitKey(db, unit) }
-      : {
-          serial: unit.serial,
-          activationCode: await replaceActivationCode(db, unit),
-        };
-  });
-  console.log(JSON.stringify(result));
-});
+export const replaceSecretScript = defineScript(
+  optionsSchema,
+  async function* (pool, { serial, secret }) {
+    yield await runInTransaction(pool, async db => {
+      const unit = await getLockedUnit(db, serial);
+      return secret === 'key'
+        ? { serial: unit.serial, unitKey: await replaceUnitKey(db, unit) }
+        : {
+            serial: unit.serial,
+            activationCode: await replaceActivationCode(db, unit),
+          };
+    });
+  }
+);

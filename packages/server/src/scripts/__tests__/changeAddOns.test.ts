@@ -6,19 +6,22 @@ import {
   requestCommand,
   setUpTestServer,
 } from '../../__tests__/support';
-import { runNpmScript } from './runNpmScript';
+import { changeAddOnsScript } from '../changeAddOns';
+import { runNpmScript, runScript } from './support';
 
 setUpTestServer();
 
 function changeAddOns(serial, ...options) {
-  return runNpmScript('unit:add-ons', '--serial', serial, ...options);
+  return runScript(changeAddOnsScript, '--serial', serial, ...options);
 }
 
 describe('npm run unit:add-ons', () => {
   it('activates add-ons for a serial in any letter case', async () => {
     const { serial } = await createTestUnit({ addOns: [] });
 
-    const lines = await changeAddOns(
+    const lines = await runNpmScript(
+      'unit:add-ons',
+      '--serial',
       serial.toLowerCase(),
       '--activate',
       'Siren, climate'

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { pairTestCar, server, setUpTestServer } from '../../__tests__/support';
 import { createTestTrackerUnit } from '../../gateway/teltonika/__tests__/testTracker';
 import { selectTrackers } from '../../gateway/teltonika/queries';
-import { runNpmScript } from './runNpmScript';
+import { createUnitScript } from '../createUnit';
+import { runNpmScript, runScript } from './support';
 
 setUpTestServer();
 
@@ -42,7 +43,14 @@ describe('npm run unit:create', () => {
 
 describe('npm run unit:create --imei', () => {
   function createTracker(imei, ...options) {
-    return runUnitCreate('--tier', 'standard', '--imei', imei, ...options);
+    return runScript(
+      createUnitScript,
+      '--tier',
+      'standard',
+      '--imei',
+      imei,
+      ...options
+    );
   }
 
   it('provisions a tracker from a pasted IMEI', async () => {

@@ -7,13 +7,14 @@ import {
   requestPairing,
   setUpTestServer,
 } from '../../__tests__/support';
-import { runNpmScript } from './runNpmScript';
+import { replaceSecretScript } from '../replaceSecret';
+import { runNpmScript, runScript } from './support';
 
 setUpTestServer();
 
 async function replaceSecret({ serial }, secret) {
-  const [result] = await runNpmScript(
-    'unit:replace-secret',
+  const [result] = await runScript(
+    replaceSecretScript,
     `--serial=${serial}`,
     `--secret=${secret}`
   );
@@ -24,7 +25,11 @@ describe('npm run unit:replace-secret', () => {
   it('makes only the new activation code pair the unit', async () => {
     const [user, unit] = [await createTestUser(), await createTestUnit()];
 
-    const credentials = await replaceSecret(unit, 'activation-code');
+    const [credentials] = await runNpmScript(
+      'unit:replace-secret',
+      `--serial=${unit.serial}`,
+      '--secret=activation-code'
+    );
 
     await requestPairing(user, unit).expect(400);
     await requestPairing(user, credentials).expect(201);

@@ -2,17 +2,25 @@ import { parseArgs } from 'node:util';
 import type { Pool } from 'pg';
 import type { z } from 'zod';
 import { databaseConfigSchema } from '../config/config';
-import { loadEnvironment, parseEnvironment } from '../config/environment';
+import { parseEnvironment } from '../config/environment';
+import type { Environment } from '../config/environment';
 import { createLogger } from '../config/logger';
 import { applyMigrations } from '../db/migrate';
 import { createPool } from '../db/pool';
-import { runMain } from '../helpers/runMain';
+
+/** Takes the command-line arguments, and yields each result once it is stored. */
+type Script = (
+  args: string[],
+  environment: Environment
+) => AsyncIterable<object>;
 
 /** Reads one `--name value` option for each key of `schema`. */
 function parseOptions<Schema extends z.ZodObject>(
-  schema: Schema
+  schema: Schema,
+  args: string[]
 ): z.output<Schema> {
   const { values } = parseArgs({
+    args,
     options: Object.fromEntries(
       Object.keys(schema.shape).map(name => [name, { type: 'string' as const }])
     ),
@@ -27,22 +35,28 @@ function parseOptions<Schema extends z.ZodObject>(
   return result.data;
 }
 
-/** Runs an operator's script on the migrated database at DATABASE_URL. */
-export function runScript<Schema extends z.ZodObject>(
+/** Returns an operator's script, which runs on the migrated database at DATABASE_URL. */
+export function defineScript<Schema extends z.ZodObject>(
   optionsSchema: Schema,
-  script: (pool: Pool, options: z.output<Schema>) => Promise<void>
-): void {
-  runMain(async () => {
-    const options = parseOptions(optionsSchema);
+  generateResults: (
+    pool: Pool,
+    options: z.output<Schema>
+  ) => AsyncIterable<object>
+): Script {
+  return async function* (args, environment) {
+    const options = parseOptions(optionsSchema, args);
     const { DATABASE_URL } = parseEnvironment(
       databaseConfigSchema,
-      loadEnvironment()
+      environment
     );
-    // Standard output is reserved for the script's result.
+    // Standard output is reserved for the script's results.
     const logger = createLogger('warn', process.stderr);
     await applyMigrations(DATABASE_URL, logger);
     const pool = createPool(DATABASE_URL, logger);
-    await script(pool, options);
-    await pool.end();
-  });
+    try {
+      yield* generateResults(pool, options);
+    } finally {
+      await pool.end();
+    }
+  };
 }
