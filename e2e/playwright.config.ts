@@ -9,6 +9,22 @@ const CHROMIUM_COMMANDS = [
   'chromium-browser',
 ];
 
+// The last `--disable-features` switch replaces Playwright's own.
+const DISABLED_FEATURES = [
+  // Each starts a renderer for the address bar of every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Each contacts Google when the browser starts.
+  'AimEnabled',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Searches the local network for displays.
+  'MediaRouter',
+  // Discards input until a new page has painted.
+  'PaintHolding',
+];
+
 function findChromium() {
   const chromiumPath = process.env.PATH.split(path.delimiter)
     .flatMap(directory =>
@@ -38,6 +54,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH || findChromium(),
+      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
     },
   },
   projects: [

@@ -14,8 +14,13 @@ export function createPreviewConfig(): InlineConfig {
     // Renders react-native with react-native-web. It replaces no other module.
     plugins: [
       rnw({
-        exclude: /node_modules\/(?!react-native-reanimated)/,
-        babel: { plugins: ['react-native-worklets/plugin'] },
+        exclude: /node_modules/,
+        // Only components have worklets, and a file with no plugins skips Babel.
+        babel: file => ({
+          plugins: file.endsWith('.tsx')
+            ? ['react-native-worklets/plugin']
+            : [],
+        }),
       }),
     ],
     build: {

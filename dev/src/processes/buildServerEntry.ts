@@ -23,9 +23,12 @@ export async function buildServerEntry(): Promise<string> {
       ssr: SOURCE_FILE,
       outDir: OUTPUT_DIRECTORY,
       emptyOutDir: false,
-      rolldownOptions: { output: { entryFileNames: temporaryName } },
+      rolldownOptions: {
+        output: { entryFileNames: temporaryName, codeSplitting: false },
+      },
     },
-    ssr: { noExternal: [/^@fobless\//, 'date-fns', 'zod'] },
+    // The external packages load native add-ons, or look for optional ones.
+    ssr: { noExternal: true, external: ['@node-rs/argon2', 'pg', 'ws'] },
   });
   const bundleFile = path.join(OUTPUT_DIRECTORY, 'serverEntry.js');
   await rename(path.join(OUTPUT_DIRECTORY, temporaryName), bundleFile);
