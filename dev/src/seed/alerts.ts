@@ -3,7 +3,7 @@ import type { NewAlert } from '@fobless/server/services/alerts/queries';
 import { addAlertToFeed } from '@fobless/server/services/alerts/raiseAlert';
 import { createContact } from '@fobless/server/services/emergencyContacts/contacts';
 import type { AlertType, Car, Position } from '@fobless/shared';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { SeedContext } from './SeedContext';
 
 const CONTACTS = [

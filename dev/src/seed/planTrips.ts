@@ -1,7 +1,7 @@
 // Turns a car's outings into ten weeks of trips, with the same variation on every run.
 import { createHash } from 'node:crypto';
 import { HOUR_MS, roundToDecimals } from '@fobless/shared';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { estimateDriveDurationMs } from '../simulator/simulateDrive';
 import type { Drive } from '../simulator/simulateDrive';
 import type { Outing, Place } from './outings';

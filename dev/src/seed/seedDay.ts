@@ -1,7 +1,7 @@
 import { convertToLocalTime } from '@fobless/server/services/logbook/localTime';
 import { resolvePeriod } from '@fobless/server/services/trips/periods';
 import { DAY_MS } from '@fobless/shared';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 export const SEED_TIME_ZONE = 'Europe/Prague';
 

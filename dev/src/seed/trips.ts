@@ -7,7 +7,7 @@ import { selectTripsOldestFirst } from '@fobless/server/services/trips/queries';
 import { requireTripSelection } from '@fobless/server/services/trips/tripSelection';
 import { sumValues, tierSchema } from '@fobless/shared';
 import type { Car } from '@fobless/shared';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { deriveAllTrips } from '../server/deriveAllTrips';
 import { resetCarStatus } from '../simulator/shiftRecentHistory';
 import { simulateDrive } from '../simulator/simulateDrive';

@@ -12,7 +12,7 @@ import {
   emailSchema,
   SECOND_MS,
 } from '@fobless/shared';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { z } from 'zod';
 import { SEED_ACCOUNTS } from '../../seed/accounts';
 import { deriveAllTrips } from '../../server/deriveAllTrips';

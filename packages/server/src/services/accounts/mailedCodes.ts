@@ -6,7 +6,7 @@ import {
   MINUTE_MS,
   normalizeCode,
 } from '@fobless/shared';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Context } from '../../context';
 import type { Database } from '../../db/query';
 import { ApiError } from '../../helpers/ApiError';

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fobless/shared';
 import type { LimitedToken, Page, PageQuery, Session } from '@fobless/shared';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Context } from '../../context';
 import { createPage, getPageBounds } from '../../db/pagination';
 import { runInTransaction } from '../../db/query';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@fobless/shared';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Database } from '../../db/query';
 import type { BookingRow } from './queries';
 import { replaceTimers } from './timerQueries';

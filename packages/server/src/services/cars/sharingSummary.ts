@@ -1,6 +1,6 @@
 import { RENTAL_EXTENSION_GRACE_MS } from '@fobless/shared';
 import type { Booking, SharingSummary } from '@fobless/shared';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Context } from '../../context';
 import { getPageBounds } from '../../db/pagination';
 import type { Database } from '../../db/query';

@@ -2,7 +2,7 @@
 import { Readable } from 'node:stream';
 import { canViewLocation, getAccessState, MINUTE_MS } from '@fobless/shared';
 import type { Access, Booking, DataExportLink } from '@fobless/shared';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Context } from '../../context';
 import type { Database } from '../../db/query';
 import { ApiError } from '../../helpers/ApiError';

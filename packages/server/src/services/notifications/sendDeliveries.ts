@@ -5,7 +5,8 @@ import type {
   DeliveryFailure,
   NotificationTarget,
 } from '@fobless/shared';
-import { addMilliseconds, subMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Context } from '../../context';
 import { publishSignals } from '../../db/signals';
 import { findAccess } from '../access/accessControl';

@@ -1,6 +1,6 @@
 import { MAX_STATIONARY_SPEED_KMH, SECOND_MS } from '@fobless/shared';
 import type { Command, UnitStatus } from '@fobless/shared';
-import { startOfSecond } from 'date-fns';
+import { startOfSecond } from 'date-fns/startOfSecond';
 import type { Clock } from '../../../context';
 import type { UnitConnection } from '../../UnitConnection';
 import { encodeTextFrame } from '../codec/packets';

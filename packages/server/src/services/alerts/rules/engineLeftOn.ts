@@ -5,7 +5,9 @@ import {
   MINUTE_MS,
 } from '@fobless/shared';
 import type { UnitStatus } from '@fobless/shared';
-import { addMilliseconds, differenceInMilliseconds, max } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { max } from 'date-fns/max';
 import type { Database } from '../../../db/query';
 import { getReportedPosition } from '../../records/sensorTracking';
 import { selectRecordsUntil } from '../recordQueries';

@@ -1,7 +1,9 @@
 // Sets the timers of the timed rules from new records, in any order of arrival.
 import { DAY_MS, SECOND_MS } from '@fobless/shared';
 import type { UnitStatus } from '@fobless/shared';
-import { addMilliseconds, max, subMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/query';
 import type { ChangedRange } from '../../records/changedRanges';

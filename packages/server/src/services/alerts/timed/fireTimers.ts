@@ -1,5 +1,5 @@
 // Raises the alerts of timed rules when their timers are due.
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Context } from '../../../context';
 import { runInTransaction } from '../../../db/query';
 import type { Database } from '../../../db/query';

@@ -1,7 +1,7 @@
 // Tracks, for each car, which records its stored trips do not reflect yet.
 import { SECOND_MS } from '@fobless/shared';
 import type { Car } from '@fobless/shared';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { queryRows } from '../../../db/query';
 import type { Database } from '../../../db/query';
 import type { ChangedRange } from '../../records/changedRanges';
