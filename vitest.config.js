@@ -7,6 +7,8 @@ export default defineConfig({
       'packages/mobile/scripts/**/__tests__/**/*.test.ts',
       'dev/**/__tests__/**/*.test.ts',
     ],
+    globalSetup:
+      'packages/server/src/__tests__/support/createWorkerDatabases.ts',
     // Each worker holds a connection pool, and PostgreSQL allows 100
     // connections by default.
     maxWorkers: 3,

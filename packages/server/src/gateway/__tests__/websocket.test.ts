@@ -7,6 +7,7 @@ import {
   openTestSocket,
   pairTestCar,
   queryTestDatabase,
+  refuseRows,
   server,
   setUpTestServer,
   startSecondServer,
@@ -216,9 +217,7 @@ describe('unit messages', () => {
   });
 
   it('does not acknowledge a record that the database refused', async () => {
-    await queryTestDatabase(
-      'ALTER TABLE records ADD CHECK (sequence_number <> -1)'
-    );
+    await refuseRows('records', 'sequence_number = -1');
     const connection = await connectTestUnit((await pairTestCar()).unit);
 
     connection.sendMessage(createRecordMessage(-1));

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   connectTestEvents,
   getTestTime,
-  queryTestDatabase,
+  refuseRows,
   server,
   setUpTestServer,
 } from '../../__tests__/support';
@@ -177,10 +177,7 @@ describe('the derivation job', () => {
   /** Stores a trip for each of two cars in one commit. The database refuses the first car's. */
   async function deriveWithFaultyCar() {
     const [faulty, healthy] = [await pairPricedCar(), await pairPricedCar()];
-    const constraintName = `"refuse_${faulty.car.id}"`;
-    await queryTestDatabase(
-      `ALTER TABLE trips ADD CONSTRAINT ${constraintName} CHECK (car_id <> '${faulty.car.id}')`
-    );
+    const acceptRows = await refuseRows('trips', `car_id = '${faulty.car.id}'`);
     server.clock.setTime(getTestTime('12:25'));
     await storeRecords(
       server.context,
@@ -189,9 +186,7 @@ describe('the derivation job', () => {
       )
     );
     await waitForDerivation();
-    await queryTestDatabase(
-      `ALTER TABLE trips DROP CONSTRAINT ${constraintName}`
-    );
+    await acceptRows();
     return { faulty, healthy };
   }
 

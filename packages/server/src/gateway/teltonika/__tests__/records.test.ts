@@ -1,6 +1,10 @@
 import { encodeRecordFrame } from '@fobless/dev/src/simulator/teltonika/trackerCodec';
 import { describe, expect, it } from 'vitest';
-import { getTestStatus, queryTestDatabase } from '../../../__tests__/support';
+import {
+  getTestStatus,
+  queryTestDatabase,
+  refuseRows,
+} from '../../../__tests__/support';
 import {
   createTestRecord,
   IGNITION_OFF,
@@ -52,9 +56,7 @@ describe('records', () => {
   });
 
   it('does not acknowledge a record that the database refused', async () => {
-    await queryTestDatabase(
-      "ALTER TABLE records ADD CHECK (status->>'speedKmh' <> '399')"
-    );
+    await refuseRows('records', "status->>'speedKmh' = '399'");
     const { tracker } = await pairTestTracker();
 
     tracker.socket.write(
