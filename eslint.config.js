@@ -136,6 +136,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
+    files: ['packages/mobile/jest/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
     // React Native's tools load their configuration as CommonJS.
     files: ['packages/mobile/**/*.js', '**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

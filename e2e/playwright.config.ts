@@ -2,16 +2,12 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-// The headless shell has no browser window to draw, so it comes first.
-const CHROMIUM_COMMANDS = [
-  'chromium-headless-shell',
-  'chromium',
-  'chromium-browser',
-];
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser'];
 
 // The last `--disable-features` switch replaces Playwright's own.
 const DISABLED_FEATURES = [
-  // Each starts a renderer for the address bar of every browser context.
+  // Each starts a renderer that no test uses, for every browser context.
+  'SpareRendererForSitePerProcess',
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   // Each contacts Google when the browser starts.
@@ -54,7 +50,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH || findChromium(),
-      args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
+      args: [
+        '--disable-gpu',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ],
     },
   },
   projects: [

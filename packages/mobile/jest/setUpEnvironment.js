@@ -1,4 +1,3 @@
-const { beforeAll } = require('@jest/globals');
 const { configure } = require('@testing-library/react-native');
 
 // React Native has a global WebSocket, and Node 20 has none.
@@ -26,6 +25,8 @@ console.warn = (message, ...details) => {
 };
 
 configure({ asyncUtilTimeout: 15_000 });
+
+afterEach(() => jest.useRealTimers());
 
 // The server's responses and events arrive at any time, so React renders them
 // as it does on a phone, and not only inside `act`.

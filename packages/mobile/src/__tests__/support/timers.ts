@@ -1,5 +1,3 @@
-afterEach(() => jest.useRealTimers());
-
 /** Fakes the clock until the end of the test. Network I/O keeps working. */
 export function enableFakeTimers() {
   jest.useFakeTimers({

@@ -51,9 +51,8 @@ describe('Trips tab', () => {
       )
     );
 
-    await waitFor(() =>
-      expect(screen.getAllByText('Unknown')).toHaveLength(51)
-    );
+    // `toHaveLength` would print all the elements after each failed attempt.
+    await waitFor(() => expect(screen.getAllByText('Unknown').length).toBe(51));
   });
 
   it('shows the trip of a driver who deletes their account as Unknown', async () => {

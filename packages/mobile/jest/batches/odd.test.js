@@ -1,0 +1,1 @@
+require('./registerBatch')(1);
