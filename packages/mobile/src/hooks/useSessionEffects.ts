@@ -1,6 +1,7 @@
 import { accountApi } from '../store/accountApi';
 import { useConnectionMonitoring } from './useConnectionMonitoring';
 import { useAccessSchedule } from './useAccessSchedule';
+import { useCarsRefresh } from './useCars';
 import { useEventStream } from './useEventStream';
 import { usePushMessages } from './usePushMessages';
 import { usePushRegistration } from './usePushRegistration';
@@ -9,6 +10,7 @@ import { useLocaleUpload } from './useSettings';
 /** The background work of a signed-in app. */
 export function useSessionEffects(): void {
   accountApi.endpoints.getUser.useQuerySubscription();
+  useCarsRefresh();
   useAccessSchedule();
   useEventStream();
   useConnectionMonitoring();
