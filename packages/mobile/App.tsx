@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,9 +18,15 @@ import { createAppStore } from './src/store/createAppStore';
 interface AppProps {
   platform: PlatformServices;
   buildConfig: BuildConfig;
+  /** The screens to start on, in place of the last car's dashboard. */
+  initialNavigationState?: InitialState;
 }
 
-export function App({ platform, buildConfig }: AppProps): ReactNode {
+export function App({
+  platform,
+  buildConfig,
+  initialNavigationState,
+}: AppProps): ReactNode {
   const [{ store, persistor }] = useState(() =>
     createAppStore(platform, buildConfig)
   );
@@ -36,7 +43,7 @@ export function App({ platform, buildConfig }: AppProps): ReactNode {
                     Fallback={RecoveryScreen}
                     onError={error => platform.crashReporter.recordError(error)}
                   >
-                    <AppNavigator />
+                    <AppNavigator initialState={initialNavigationState} />
                   </ErrorBoundary>
                 </ThemeProvider>
               </LanguageProvider>

@@ -1,6 +1,9 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { Theme as NavigationTheme } from '@react-navigation/native';
+import type {
+  InitialState,
+  Theme as NavigationTheme,
+} from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Toast } from '../components/Toast';
@@ -14,6 +17,12 @@ import type { Theme } from '../theme/theme';
 import { RootStack } from './RootStack';
 import { SessionLayer } from './SessionLayer';
 
+interface AppNavigatorProps {
+  /** Applies only if a car is selected. */
+  initialState?: InitialState;
+}
+
+// Starting on the last car's dashboard puts Unlock one tap from launch.
 const DASHBOARD_STATE = {
   index: 1,
   routes: [{ name: 'CarList' }, { name: 'CarTabs' }],
@@ -42,19 +51,20 @@ function AppLayer(): ReactNode {
   return useIsSignedIn() && <SessionLayer />;
 }
 
-export function AppNavigator(): ReactNode {
+export function AppNavigator({
+  initialState = DASHBOARD_STATE,
+}: AppNavigatorProps): ReactNode {
   useRuntimeTracking();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const selectedCarId = useSelectedCarId();
-  // Starting on the last car's dashboard puts Unlock one tap from launch.
-  const [initialState] = useState(selectedCarId ? DASHBOARD_STATE : undefined);
+  const [startState] = useState(selectedCarId ? initialState : undefined);
   const [isReady, setIsReady] = useState(false);
 
   return (
     <NavigationContainer
       theme={navigationTheme}
-      initialState={initialState}
+      initialState={startState}
       onReady={() => setIsReady(true)}
     >
       <BottomSheetModalProvider>

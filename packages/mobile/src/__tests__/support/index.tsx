@@ -13,14 +13,21 @@ export { backend };
 // warns about each, and builds a stack trace for it in every render.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
+function createNavigationState(route) {
+  const [name, tabName] = route.split('/');
+  return { routes: [{ name, params: tabName && { screen: tabName } }] };
+}
+
 /**
  * Renders the whole app: signed out, signed in as `user`, or on the dashboard
- * of `car`. `switches` sets the phone's switches by name, and `onRender` is a
- * React Profiler's callback. Returns the phone.
+ * of `car`. A `route` such as `Users` or `CarTabs/Map` replaces the dashboard.
+ * `switches` sets the phone's switches by name, and `onRender` is a React
+ * Profiler's callback. Returns the phone.
  */
 export async function launchApp({
   user,
   car,
+  route,
   switches = {},
   languageTags,
   buildConfig,
@@ -36,6 +43,7 @@ export async function launchApp({
     <Profiler id="app" onRender={onRender}>
       <App
         platform={phone}
+        initialNavigationState={route && createNavigationState(route)}
         buildConfig={{
           defaultServerUrl: backend.serverUrl,
           allowsCleartext: true,
@@ -47,12 +55,17 @@ export async function launchApp({
   return phone;
 }
 
-/** Pairs a car with the options of `backend.pairCar`, and opens its dashboard as the owner. */
-export async function launchDashboard({ switches, ...carOptions } = {}) {
+/** Pairs a car with the options of `backend.pairCar`, and opens `route` as its owner. */
+export async function launchAsOwner(route, { switches, ...carOptions } = {}) {
   const { owner, car } = await backend.pairCar(carOptions);
-  const phone = await launchApp({ user: owner, car, switches });
-  await screen.findByRole('button', { name: 'Unlock' });
+  const phone = await launchApp({ user: owner, car, route, switches });
   return { owner, car, phone };
+}
+
+export async function launchDashboard(options) {
+  const app = await launchAsOwner(undefined, options);
+  await screen.findByRole('button', { name: 'Unlock' });
+  return app;
 }
 
 /** Waits for the control, and presses it. Of several, it presses the last, which is the one in front. */

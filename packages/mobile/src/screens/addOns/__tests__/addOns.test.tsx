@@ -3,14 +3,13 @@ import { screen } from '@testing-library/react-native';
 import {
   backend,
   launchApp,
+  launchAsOwner,
   launchDashboard,
   pressControl,
 } from '../../../__tests__/support';
 
-async function openAddOns(options) {
-  const launch = await launchDashboard({ addOns: [], ...options });
-  await pressControl(/Add-ons/);
-  return launch;
+function openAddOns(options) {
+  return launchAsOwner('AddOns', { addOns: [], ...options });
 }
 
 describe('Add-ons', () => {
@@ -23,7 +22,9 @@ describe('Add-ons', () => {
   });
 
   it('names the tier that an add-on needs', async () => {
-    await openAddOns({ tier: 'standard' });
+    await launchDashboard({ tier: 'standard', addOns: [] });
+
+    await pressControl(/Add-ons/);
 
     expect(
       await screen.findByText('Needs the Exclusive tier')

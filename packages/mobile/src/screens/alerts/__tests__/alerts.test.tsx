@@ -5,14 +5,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   backend,
   launchApp,
+  launchAsOwner,
   launchDashboard,
   pressControl,
 } from '../../../__tests__/support';
 
 async function launchFeedWithAlert(type) {
-  const app = await launchDashboard();
+  const app = await launchAsOwner('CarTabs/Alerts');
   await raiseTestAlert(backend, app, type);
-  await pressControl(/^Alerts/);
   return app;
 }
 
@@ -51,8 +51,7 @@ describe('Alerts', () => {
   it('acknowledges Left unlocked once the user has locked the car', async () => {
     const { owner, car } = await backend.pairCar({ status: { locked: false } });
     await raiseTestAlert(backend, { owner, car }, 'unlockedParked');
-    await launchApp({ user: owner, car });
-    await pressControl(/^Alerts/);
+    await launchApp({ user: owner, car, route: 'CarTabs/Alerts' });
     await screen.findByText('Left unlocked');
 
     await pressControl('Lock');
@@ -68,9 +67,8 @@ describe('Alerts', () => {
       permissions: [],
     });
     await raiseTestAlert(backend, { owner, car }, 'unlockedParked');
-    await launchApp({ user: driver, car });
 
-    await pressControl(/^Alerts/);
+    await launchApp({ user: driver, car, route: 'CarTabs/Alerts' });
 
     await screen.findByText('Left unlocked');
     expect(screen.getByText(/need a permission from Anna/)).toBeOnTheScreen();
@@ -111,8 +109,7 @@ describe('Alerts', () => {
   });
 
   it('mutes an alert type in Settings', async () => {
-    const { owner } = await launchDashboard();
-    await pressControl('Settings');
+    const { owner } = await launchAsOwner('Settings');
 
     fireEvent(
       await screen.findByRole('switch', { name: 'Low battery' }),

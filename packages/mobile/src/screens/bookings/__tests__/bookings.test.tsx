@@ -24,8 +24,7 @@ async function createSharedCar(driverOptions) {
 }
 
 async function openBookingForm(user, car) {
-  await launchApp({ user, car });
-  fireEvent.press(await screen.findByText('Bookings'));
+  await launchApp({ user, car, route: 'CarTabs/Bookings' });
   await pressControl('New booking');
 }
 

@@ -2,14 +2,22 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   backend,
   fillFields,
+  launchAsOwner,
   launchDashboard,
   pressControl,
 } from '../../../__tests__/support';
 
 async function openCarDetails() {
-  const { owner, car } = await launchDashboard();
-  await pressControl(/Car details/);
+  const { owner, car } = await launchAsOwner('CarDetails');
   return () => backend.callApi(owner, 'GET', `/cars/${car.id}`);
+}
+
+async function requireStartPermit() {
+  fireEvent(
+    await screen.findByRole('switch', { name: 'Require a start permit' }),
+    'valueChange',
+    true
+  );
 }
 
 describe('Car details', () => {
@@ -37,14 +45,29 @@ describe('Car details', () => {
     );
   });
 
+  it('follows a change that another phone makes', async () => {
+    const { owner, car } = await launchAsOwner('CarDetails');
+    await screen.findByText('1.65 EUR');
+
+    await backend.callApi(owner, 'PATCH', `/cars/${car.id}`, {
+      fuelPricePerLitre: 1.729,
+    });
+
+    expect(await screen.findByText('1.729 EUR')).toBeOnTheScreen();
+  });
+
+  it('shows a spinner while the start permit setting is being saved', async () => {
+    await openCarDetails();
+
+    await requireStartPermit();
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   it('saves the start permit setting', async () => {
     const getStoredCar = await openCarDetails();
 
-    fireEvent(
-      await screen.findByRole('switch', { name: 'Require a start permit' }),
-      'valueChange',
-      true
-    );
+    await requireStartPermit();
 
     await waitFor(async () =>
       expect((await getStoredCar()).isStartPermitRequired).toBe(true)

@@ -11,8 +11,7 @@ import {
 async function launchContacts() {
   const { owner, car } = await backend.pairCar();
   const contact = await addContact(backend, { owner, car });
-  await launchApp({ user: owner, car });
-  await pressControl(/^Emergency contacts/);
+  await launchApp({ user: owner, car, route: 'Contacts' });
   return contact;
 }
 

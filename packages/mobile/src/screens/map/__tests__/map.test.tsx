@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   backend,
   launchApp,
+  launchAsOwner,
   launchDashboard,
   pressControl,
 } from '../../../__tests__/support';
@@ -13,10 +14,8 @@ import { enableFakeTimers } from '../../../__tests__/support/timers';
 
 const { countRequests, waitForResponse } = setUpRequestLog();
 
-async function launchMap(options) {
-  const app = await launchDashboard(options);
-  await pressControl(/^Map/);
-  return app;
+function launchMap(options) {
+  return launchAsOwner('CarTabs/Map', options);
 }
 
 describe('Map', () => {
@@ -105,9 +104,8 @@ describe('Map', () => {
     async (terms, expectedTitle) => {
       const { owner, car } = await backend.pairCar();
       const { driver } = await addDriver(backend, owner, car, terms);
-      await launchApp({ user: driver, car });
 
-      await pressControl(/^Map/);
+      await launchApp({ user: driver, car, route: 'CarTabs/Map' });
 
       expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     }
@@ -119,8 +117,7 @@ describe('Map', () => {
       requiresBooking: true,
       permissions: ['viewLocation'],
     });
-    await launchApp({ user: driver, car });
-    await pressControl(/^Map/);
+    await launchApp({ user: driver, car, route: 'CarTabs/Map' });
     await screen.findByText('The position is hidden for now');
 
     await pressControl('Book the car');

@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   backend,
+  launchAsOwner,
   launchDashboard,
   pressControl,
 } from '../../../__tests__/support';
 
 async function enableRecognition(switches) {
-  const app = await launchDashboard({ switches });
-  await pressControl('Settings');
+  const app = await launchAsOwner('Settings', { switches });
   fireEvent(
     await screen.findByLabelText('Recognise me as driver'),
     'valueChange',

@@ -1,14 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 import {
   backend,
-  launchDashboard,
+  launchAsOwner,
   pressControl,
 } from '../../../__tests__/support';
 
 describe('Download my data', () => {
   it("opens a link that gives the user's data without a session", async () => {
-    const { owner, phone } = await launchDashboard();
-    await pressControl('Settings');
+    const { owner, phone } = await launchAsOwner('Settings');
     await pressControl(owner.displayName);
 
     await pressControl('Download my data');

@@ -14,8 +14,7 @@ import {
 } from '../../../__tests__/support';
 
 async function openUsers(owner, car) {
-  await launchApp({ user: owner, car });
-  await pressControl(/^Users & permissions/);
+  await launchApp({ user: owner, car, route: 'Users' });
 }
 
 async function openInviteForm(carOptions) {
@@ -209,8 +208,7 @@ describe('Activity', () => {
 
 describe('Transfer car', () => {
   async function openTransfer(owner, car) {
-    await launchApp({ user: owner, car });
-    await pressControl(/^Car details/);
+    await launchApp({ user: owner, car, route: 'CarDetails' });
     await pressControl('Transfer car');
   }
 

@@ -1,11 +1,9 @@
 import { driveTrip } from '@fobless/dev/src/testing/trips';
 import { screen } from '@testing-library/react-native';
-import { backend, launchApp, pressControl } from '../../../__tests__/support';
+import { backend, launchApp } from '../../../__tests__/support';
 
-export async function launchTripsTab(user, car) {
-  const phone = await launchApp({ user, car });
-  await pressControl(/^Trips/);
-  return phone;
+export function launchTripsTab(user, car) {
+  return launchApp({ user, car, route: 'CarTabs/Trips' });
 }
 
 /** Opens the Trips tab as the owner of a car with one trip, by default of 100 km on 6.5 L. */

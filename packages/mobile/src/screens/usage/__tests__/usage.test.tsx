@@ -19,8 +19,11 @@ async function launchUsage() {
     driverUserId: owner.id,
   });
   await driveTrip(backend, owner, car, { distanceKm: 1, fuelLitres: 0.25 });
-  const phone = await launchApp({ user: owner, car });
-  await pressControl(/^Bookings/);
+  const phone = await launchApp({
+    user: owner,
+    car,
+    route: 'CarTabs/Bookings',
+  });
   await pressControl('Usage', 'radio');
   if (!isThisMonth(trip.startAt)) {
     await pressControl('Previous month');

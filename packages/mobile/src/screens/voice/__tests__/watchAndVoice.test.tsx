@@ -2,19 +2,18 @@ import { revokeLimitedToken } from '@fobless/dev/src/testing/companion';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   backend,
-  launchDashboard,
+  launchAsOwner,
   pressControl,
 } from '../../../__tests__/support';
 
-async function launchConnectedApp(options) {
-  const launch = await launchDashboard(options);
+async function launchConnectedApp({ route = 'Settings', ...options } = {}) {
+  const launch = await launchAsOwner(route, options);
   await waitFor(() => expect(launch.phone.companion.token).not.toBeNull());
   return launch;
 }
 
-async function openWatchAndVoice() {
-  await pressControl('Settings');
-  await pressControl(/Watch & voice/);
+function openWatchAndVoice() {
+  return pressControl(/Watch & voice/);
 }
 
 function callApiAsWatch({ companion }, path = '/me/default-car') {
@@ -62,12 +61,13 @@ describe("the companions' token", () => {
   });
 
   it('is not created again after a revocation', async () => {
-    const { owner, phone } = await launchConnectedApp();
+    const { owner, phone } = await launchConnectedApp({ route: 'CarList' });
     await revokeLimitedToken(backend, owner);
 
     phone.switches.online.setIsOn(false);
     await screen.findAllByText('No connection');
     phone.switches.online.setIsOn(true);
+    await pressControl('Settings');
     await openWatchAndVoice();
 
     await screen.findByText('Signed out');
@@ -88,7 +88,6 @@ describe("the companions' token", () => {
   it('is cleared by a sign-out without a connection', async () => {
     const { phone } = await launchConnectedApp();
     phone.switches.online.setIsOn(false);
-    await pressControl('Settings');
 
     await pressControl('Sign out');
     await screen.findByText('Sign out of this phone?');
