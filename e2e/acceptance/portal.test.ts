@@ -3,10 +3,13 @@ import { createLogbook, MARCH_2024 } from '../support/logbook';
 import { expect, test } from '../support/portalFixtures';
 
 test('signs in, edits a trip and downloads both files', async ({
+  stack,
+  backend,
   portal,
-  openLogbook,
 }) => {
-  await openLogbook({ tripCount: 1 });
+  const { owner } = await createLogbook({ stack, backend }, { tripCount: 1 });
+  await portal.openPage(MARCH_2024);
+  await portal.submitCredentials(owner);
   await portal.getField('Origin').fill('Praha');
   await portal.getField('Destination').fill('Plzeň');
   await portal.getField('Driver').selectOption('Anna Nováková');

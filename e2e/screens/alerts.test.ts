@@ -45,9 +45,11 @@ defineScreenshots(
 
 defineScreenshots(
   'a crash',
-  async ({ page, phone, backend, captureScreen }) => {
+  async ({ page, phone, backend, locale, captureScreen }) => {
     const { t } = phone;
-    const paired = await backend.pairCar();
+    // A push is in the account's language.
+    const owner = await backend.createUser({ locale: locale.slice(0, 2) });
+    const paired = await backend.pairCar({ owner });
     await addContact(backend, paired, {
       phone: '+420601123456',
       email: 'jana@example.com',

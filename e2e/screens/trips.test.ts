@@ -124,6 +124,8 @@ defineScreenshots(
       destination: 'Vinohrady',
     });
     await driveTrip(backend, owner, car);
+    const heldRoutes = [];
+    await page.route(/\/drivers/, route => heldRoutes.push(route));
     await phone.launchApp(owner, car);
     await openTab(phone, 'trips.title');
     await openUnknownTrip(phone);
@@ -131,6 +133,10 @@ defineScreenshots(
     await captureScreen('trip-suggestions');
 
     await phone.tapText(t('trips.driver.change'));
+    await captureScreen('trip-driver-loading');
+    await page.route(/\/drivers/, route => route.continue());
+    await Promise.all(heldRoutes.map(route => route.continue()));
+    await phone.getByRole('radio', /Tomáš/).waitFor();
     await captureScreen('trip-driver');
     await phone.getByRole('radio', /Tomáš/).click();
     await phone.getByRole('radio', t('trips.purposes.business')).click();

@@ -21,9 +21,17 @@ export class Portal {
     await this.page.keyboard.press('Enter');
   }
 
-  async signIn(user, path) {
+  /** Gets the session's cookie without the form, and opens `path`. */
+  async signIn({ email, password }, path) {
+    await this.page.request.post(
+      `${this.backend.serverUrl}/auth/portal/login`,
+      {
+        headers: { 'Sec-Fetch-Site': 'same-origin' },
+        data: { email, password },
+        failOnStatusCode: true,
+      }
+    );
     await this.openPage(path);
-    await this.submitCredentials(user);
     await this.page.getByRole('navigation').waitFor();
   }
 
