@@ -24,9 +24,10 @@ interface StoredUnit {
 }
 
 export async function createFleetTable(db: Database): Promise<void> {
+  await queryRows(db, 'CREATE SCHEMA IF NOT EXISTS simulator');
   await queryRows(
     db,
-    'CREATE TABLE IF NOT EXISTS simulated_units (ordinal serial PRIMARY KEY, identity json NOT NULL)'
+    'CREATE TABLE IF NOT EXISTS simulator.fleet (ordinal serial PRIMARY KEY, identity json NOT NULL)'
   );
 }
 
@@ -34,7 +35,7 @@ export async function insertSimulatedUnit(
   db: Database,
   identity: SimulatedUnitIdentity
 ): Promise<void> {
-  await queryRows(db, 'INSERT INTO simulated_units (identity) VALUES ($1)', [
+  await queryRows(db, 'INSERT INTO simulator.fleet (identity) VALUES ($1)', [
     identity,
   ]);
 }
@@ -45,7 +46,7 @@ export function selectSimulatedUnits(db: Database): Promise<StoredUnit[]> {
     `SELECT identity, snapshot->'status' AS status, cars.id AS "carId", cars.name AS "carName",
             (activation_code_hash = sha256(replace(identity->>'activationCode', '-', '')::bytea)) IS TRUE
               AS "isActivationCodeValid"
-     FROM simulated_units
+     FROM simulator.fleet
      JOIN units ON units.serial = identity->>'serial'
      JOIN unit_statuses ON unit_statuses.unit_id = units.id
      LEFT JOIN cars ON cars.unit_id = units.id

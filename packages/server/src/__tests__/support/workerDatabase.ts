@@ -7,13 +7,13 @@ export async function resetWorkerDatabase() {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   const { rows: tables } = await client.query(
-    `SELECT tablename AS name FROM pg_tables
-     WHERE schemaname = 'public' AND tablename <> 'migrations'`
+    `SELECT relid::regclass AS name FROM pg_stat_user_tables
+     WHERE relname <> 'migrations'`
   );
   if (tables.length > 0) {
     // Foreign keys are checked at the end of the statement, so the order is free.
     const deletions = tables.map(
-      ({ name }) => `deleted_${name} AS (DELETE FROM ${name})`
+      ({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`
     );
     await client.query(`WITH ${deletions.join(', ')} SELECT`);
   }
