@@ -5,11 +5,10 @@ import {
 import {
   useCallback,
   useContext,
-  useEffect,
-  useState,
+  useLayoutEffect,
   useSyncExternalStore,
 } from 'react';
-import type { RootStackParamList } from '../navigation/types';
+import type { RootStackParamList, ScreenProps } from '../navigation/types';
 import { carSelected } from '../store/carsSlice';
 import { useAppDispatch } from './useAppStore';
 import { useSelectedCarId } from './useCars';
@@ -20,6 +19,12 @@ type StackRoute = {
     params?: RootStackParamList[Name];
   };
 }[keyof RootStackParamList];
+
+export interface OpenCarRequest {
+  carId: string;
+  /** The screens to show above the car list. */
+  routes: StackRoute[];
+}
 
 /** The navigator accepts a car's routes only some renders after the car is selected. */
 function useHasCarRoutes(): boolean {
@@ -38,31 +43,37 @@ function useHasCarRoutes(): boolean {
 }
 
 /**
- * Returns a function that selects a car and shows `routes`, by default its
- * dashboard, above the car list.
+ * Returns a function that opens a car, by default on its dashboard. It goes by
+ * way of the car list, which selects the car: an unsaved form can refuse to
+ * close, and must then keep the car that it was opened for.
  */
 export function useOpenCar(): (carId: string, routes?: StackRoute[]) => void {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  return (carId, routes = [{ name: 'CarTabs' }]) =>
+    navigation.navigate('CarList', { carId, routes }, { pop: true });
+}
+
+/** The car list's half of `useOpenCar`. Layout effects keep the list from being painted in between. */
+export function useOpenCarRequest({
+  navigation,
+  route: { key, params: request },
+}: ScreenProps<'CarList'>): void {
+  const dispatch = useAppDispatch();
   const selectedCarId = useSelectedCarId();
   const hasCarRoutes = useHasCarRoutes();
-  const [target, setTarget] = useState<{
-    carId: string;
-    routes: StackRoute[];
-  } | null>(null);
 
-  useEffect(() => {
-    if (hasCarRoutes && target?.carId === selectedCarId) {
-      setTarget(null);
+  useLayoutEffect(() => {
+    if (request) {
+      dispatch(carSelected(request.carId));
+    }
+  }, [dispatch, request]);
+
+  useLayoutEffect(() => {
+    if (hasCarRoutes && request?.carId === selectedCarId) {
       navigation.reset({
-        index: target.routes.length,
-        routes: [{ name: 'CarList' }, ...target.routes],
+        index: request.routes.length,
+        routes: [{ key, name: 'CarList' }, ...request.routes],
       });
     }
-  }, [hasCarRoutes, navigation, selectedCarId, target]);
-
-  return (carId, routes = [{ name: 'CarTabs' }]) => {
-    dispatch(carSelected(carId));
-    setTarget({ carId, routes });
-  };
+  }, [hasCarRoutes, key, navigation, request, selectedCarId]);
 }

@@ -5,6 +5,7 @@ import type {
 } from '@fobless/shared';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import type { OpenCarRequest } from '../../hooks/useOpenCar';
 import { AddOnsScreen } from '../../screens/addOns/AddOnsScreen';
 import { CarDeletedScreen } from '../../screens/cars/CarDeletedScreen';
 import { CarDetailsScreen } from '../../screens/cars/CarDetailsScreen';
@@ -18,7 +19,7 @@ import { NO_HEADER, Stack } from '../Stack';
 import type { GroupOptions } from '../Stack';
 
 export type CarParamList = {
-  CarList: undefined;
+  CarList: OpenCarRequest | undefined;
   PairUnit: UnitActivation | undefined;
   NewCar: { pairing: PairUnitRequest; unit: UnitCapabilities };
   CarDeleted: UnitActivation;

@@ -17,6 +17,7 @@ import { Text } from '../../components/Text';
 import { useInvites, useOwnEndedAccesses } from '../../hooks/useAccess';
 import { useAfterSignIn } from '../../hooks/useAfterSignIn';
 import { useCars } from '../../hooks/useCars';
+import { useOpenCarRequest } from '../../hooks/useOpenCar';
 import type { ScreenProps } from '../../navigation/types';
 import { MissingNameBanner } from '../settings/MissingNameBanner';
 import { UnconfirmedEmailBanner } from '../settings/UnconfirmedEmailBanner';
@@ -70,6 +71,7 @@ function CarListPlaceholder(): ReactNode {
 
 export function CarListScreen({
   navigation,
+  route,
 }: ScreenProps<'CarList'>): ReactNode {
   const { t } = useTranslation();
   const { data: cars, error, refetch } = useCars();
@@ -81,6 +83,7 @@ export function CarListScreen({
   const areInvitesSettled =
     invites.data !== undefined || invites.error !== null;
 
+  useOpenCarRequest({ navigation, route });
   useAfterSignIn(cars !== undefined && areInvitesSettled, () => {
     if (!hasCards) {
       navigation.navigate('PairUnit');

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@fobless/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   backend,
+  fillFields,
   launchApp,
   launchDashboard,
   pressControl,
@@ -121,5 +122,42 @@ describe('A notification', () => {
     expect(await waitForNotification(phone)).toMatchObject({
       target: { screen: 'car', carId: car.id },
     });
+  });
+});
+
+describe("Another car's notification, tapped over an unsaved form,", () => {
+  async function tapOverUnsavedForm() {
+    const { owner, car: otherCar } = await backend.pairCar({
+      details: { name: 'Golf' },
+    });
+    const { car, phone } = await launchDashboard({ owner });
+    await pressControl(/^Car details/);
+    await pressControl('Edit details');
+    await fillFields({ 'Car name': 'Family car' });
+    phone.notifications.openMessage({
+      target: { screen: 'car', carId: otherCar.id },
+    });
+    return { owner, car };
+  }
+
+  it('leaves the form with its own car if the user keeps editing', async () => {
+    const { owner, car } = await tapOverUnsavedForm();
+
+    await pressControl('Keep editing');
+    await pressControl('Save');
+
+    await screen.findByRole('button', { name: 'Edit details' });
+    expect(
+      await backend.callApi(owner, 'GET', `/cars/${car.id}`)
+    ).toMatchObject({ name: 'Family car' });
+  });
+
+  it('opens that car if the user discards the changes', async () => {
+    await tapOverUnsavedForm();
+
+    await pressControl('Discard');
+
+    await screen.findByRole('button', { name: 'Unlock' });
+    expect(screen.getByRole('heading', { name: 'Golf' })).toBeOnTheScreen();
   });
 });
