@@ -8,6 +8,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { Text } from '../Text';
 
 const ERROR_TEXT_VALUES = {
@@ -24,9 +25,11 @@ interface FieldErrorTextProps {
 export function FieldErrorText({ error }: FieldErrorTextProps): ReactNode {
   const { t } = useTranslation();
   const code = fieldErrorCodeSchema.catch('invalid').parse(error.message);
+  const text = t(`errors.fields.${code}`, ERROR_TEXT_VALUES);
+  useVoiceOverAnnouncement(text);
   return (
     <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-      {t(`errors.fields.${code}`, ERROR_TEXT_VALUES)}
+      {text}
     </Text>
   );
 }

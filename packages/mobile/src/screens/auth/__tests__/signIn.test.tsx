@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   backend,
   fillFields,
@@ -43,6 +44,21 @@ describe('Sign in', () => {
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(
       'nobody@example.com'
+    );
+  });
+
+  it.each([
+    ['a refusal', 'nobody@example.com', "That email and password don't match."],
+    ["a field's error", '', 'This is required.'],
+  ])('has VoiceOver speak %s', async (_description, email, expectedText) => {
+    await launchApp();
+
+    await signIn(email, 'wrong password');
+
+    await waitFor(() =>
+      expect(
+        AccessibilityInfo.announceForAccessibilityWithOptions
+      ).toHaveBeenCalledWith(expectedText, { queue: true })
     );
   });
 
