@@ -62,6 +62,15 @@ export function useSessions(): RemoteData<Session[]> {
   );
 }
 
+/** Returns a function that resolves to the cached server info, and requests it if there is none. */
+export function useLoadServerInfo(): () => Promise<ServerInfo> {
+  const dispatch = useAppDispatch();
+  return () =>
+    dispatch(
+      endpoints.getServerInfo.initiate(undefined, { subscribe: false })
+    ).unwrap();
+}
+
 export function useServerInfo(): RemoteData<ServerInfo> {
   return getRemoteData(accountApi.useGetServerInfoQuery());
 }

@@ -2,7 +2,8 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useServerInfo } from '../../hooks/useAccount';
+import { useLoadServerInfo } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
 import { useLinkActions } from '../../hooks/useLinkActions';
 
 interface ExportLogbookButtonProps {
@@ -15,16 +16,19 @@ export function ExportLogbookButton({
 }: ExportLogbookButtonProps): ReactNode {
   const { t } = useTranslation();
   const { openUrl } = useLinkActions();
-  const { data: serverInfo } = useServerInfo();
+  const loadServerInfo = useLoadServerInfo();
+  const openLogbook = useAction(async () => {
+    const { portalUrl } = await loadServerInfo();
+    openUrl(`${portalUrl}?car=${carId}&period=all`);
+  });
+
   return (
     <Button
       variant="soft"
       icon={Download}
       label={t('cars.delete.exportFirst')}
-      onPress={() =>
-        serverInfo && openUrl(`${serverInfo.portalUrl}?car=${carId}&period=all`)
-      }
-      isDisabled={!serverInfo}
+      onPress={openLogbook.run}
+      isLoading={openLogbook.isRunning}
     />
   );
 }

@@ -3,7 +3,6 @@ import {
   backend,
   fillFields,
   launchAsOwner,
-  launchDashboard,
   pressControl,
 } from '../../../__tests__/support';
 
@@ -75,21 +74,26 @@ describe('Car details', () => {
   });
 
   it("offers the export of this car's whole logbook before deleting it", async () => {
-    const { car, phone } = await launchDashboard();
+    const { car, phone } = await launchAsOwner('CarDetails');
     const { portalUrl } = await backend.callApi(null, 'GET', '/server-info');
-    await pressControl(/Car details/);
     await pressControl('Delete car');
 
-    fireEvent.press(
-      await screen.findByRole('button', {
-        name: 'Export the logbook first',
-        disabled: false,
-      })
-    );
+    await pressControl('Export the logbook first');
 
-    expect(phone.links.outgoingItems).toEqual([
-      `${portalUrl}?car=${car.id}&period=all`,
-    ]);
+    await waitFor(() =>
+      expect(phone.links.outgoingItems).toEqual([
+        `${portalUrl}?car=${car.id}&period=all`,
+      ])
+    );
+  });
+
+  it('says why the logbook cannot be exported without a connection', async () => {
+    await launchAsOwner('CarDetails', { switches: { online: false } });
+    await pressControl('Delete car');
+
+    await pressControl('Export the logbook first');
+
+    expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
   });
 
   it('shows a new activation code after deleting the car', async () => {
