@@ -3,9 +3,12 @@ import { App } from '@fobless/mobile/App';
 import { name } from '@fobless/mobile/app.json';
 import { nativePlatform } from '@fobless/mobile/src/platform/native';
 import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, LogBox } from 'react-native';
 import { FakeBilling } from '../standIns/FakeBilling';
 import { FakePushChannel } from '../standIns/FakePushChannel';
+
+// @gorhom/bottom-sheet passes Reanimated the dependency lists that its web build needs.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 const pushChannel = new FakePushChannel();
 pushChannel.startPolling('http://localhost:5173/simulator');
