@@ -88,6 +88,12 @@ describe.each([
     expect(missingResources).toEqual([]);
   });
 
+  it('defines its label itself, so that no library can override it', () => {
+    const { label } = readApplication(moduleName);
+
+    expect(listResources(moduleName)).toContain(label.replace('@', ''));
+  });
+
   it('exports only its main activity', () => {
     const exportedNames = listComponents(moduleName)
       .filter(component => component.exported !== 'false')

@@ -1,5 +1,4 @@
 <resources>
-    <string name="app_name" translatable="false">Fobless</string>
     <string name="command_lock">Lock</string>
     <string name="command_unlock">Unlock</string>
     <string name="progress_lock">Locking…</string>

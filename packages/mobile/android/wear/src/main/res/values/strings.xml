@@ -1,4 +1,5 @@
 <resources>
+    <string name="app_name" translatable="false">Fobless</string>
     <string name="state_unknown">Unknown</string>
     <string name="engine_on">Engine on</string>
     <string name="engine_off">Engine off</string>
