@@ -1,7 +1,6 @@
 // Hermes has no crypto.getRandomValues, which uuid needs.
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { PlatformServices } from '../PlatformServices';
 import { bluetooth } from './bluetooth';
 import { companion } from './companion';
@@ -16,6 +15,7 @@ import { links } from './links';
 import { maps } from './maps';
 import { notifications } from './notifications';
 import { pushChannel } from './pushChannel';
+import { SafeAreaProvider } from './SafeAreaProvider';
 import { speechRecognizer } from './speechRecognizer';
 
 export const nativePlatform: PlatformServices = {
