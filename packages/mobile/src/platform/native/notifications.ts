@@ -7,7 +7,11 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
-import type { Event, NotificationSettings } from '@notifee/react-native';
+import type {
+  Event,
+  Notification,
+  NotificationSettings,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { Notifications } from '../Notifications';
 import { createJsonListener } from './pushMessages';
@@ -19,11 +23,11 @@ let openListener: ((json: unknown) => void) | undefined;
 /** The message of a tap that Notifee reported before the app subscribed. */
 let pendingJson: unknown;
 
-function handleEvent({ type, detail }: Event): void {
-  if (type !== EventType.PRESS) {
+function handleTap(notification: Notification | undefined): void {
+  const json = notification?.data?.message;
+  if (!json) {
     return;
   }
-  const json = detail.notification?.data?.message;
   if (openListener) {
     openListener(json);
   } else {
@@ -31,9 +35,23 @@ function handleEvent({ type, detail }: Event): void {
   }
 }
 
+function handleEvent({ type, detail }: Event): void {
+  if (type === EventType.PRESS) {
+    handleTap(detail.notification);
+  }
+}
+
 // Notifee requires the background handler to be set outside React, as the bundle loads.
 notifee.onBackgroundEvent(event => Promise.resolve(event).then(handleEvent));
 notifee.onForegroundEvent(handleEvent);
+
+// Android can drop the event of a tap that starts JavaScript. This call is made only once,
+// because a later one returns the last tap again.
+if (Platform.OS === 'android') {
+  void notifee
+    .getInitialNotification()
+    .then(initial => handleTap(initial?.notification));
+}
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus === AuthorizationStatus.AUTHORIZED;
@@ -90,10 +108,6 @@ export const notifications: Notifications = {
     if (pendingJson) {
       reportJson(pendingJson);
       pendingJson = undefined;
-    } else if (Platform.OS === 'android') {
-      void notifee
-        .getInitialNotification()
-        .then(initial => reportJson(initial?.notification.data?.message));
     }
 
     return () => {
