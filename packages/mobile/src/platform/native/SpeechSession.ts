@@ -57,11 +57,8 @@ export class SpeechSession {
     };
     if (this.isIos) {
       voice.onSpeechResults = ({ value }) => this.setTranscript(value?.[0]);
-      voice.onSpeechRecognized = ({ isFinal }) => {
-        if (isFinal) {
-          this.finish(this.transcript);
-        }
-      };
+      // After `stop`, the library ends with the next result, even if it is not marked as final.
+      voice.onSpeechEnd = () => this.finish(this.transcript);
     } else {
       voice.onSpeechPartialResults = ({ value }) =>
         this.setTranscript(value?.[0]);

@@ -23,13 +23,12 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('SpeechSession on iOS', () => {
-  it('reports only the result that is marked as final', () => {
+  it('reports only the last result before the end', () => {
     const { voice, outcomes } = startSession({ isIos: true });
 
     voice.onSpeechResults({ value: ['Unlock'] });
-    voice.onSpeechRecognized({ isFinal: false });
     voice.onSpeechResults({ value: ['Unlock the trunk'] });
-    voice.onSpeechRecognized({ isFinal: true });
+    voice.onSpeechEnd();
 
     expect(outcomes).toEqual([{ transcript: 'Unlock the trunk' }]);
   });
@@ -39,7 +38,7 @@ describe('SpeechSession on iOS', () => {
     voice.onSpeechResults({ value: ['Lock my car'] });
 
     voice.onSpeechResults({ value: [''] });
-    voice.onSpeechRecognized({ isFinal: true });
+    voice.onSpeechEnd();
 
     expect(outcomes).toEqual([{ transcript: 'Lock my car' }]);
   });
