@@ -37,7 +37,8 @@ async function canStartWatch(): Promise<boolean> {
     ACCESS_FINE_LOCATION,
   ]);
   await androidPermissionRequest;
-  return PermissionsAndroid.check(ACCESS_COARSE_LOCATION);
+  // With `enableHighAccuracy`, an approximate location grant yields no position.
+  return PermissionsAndroid.check(ACCESS_FINE_LOCATION);
 }
 
 export const geolocation: Geolocation = {
