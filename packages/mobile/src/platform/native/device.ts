@@ -1,4 +1,5 @@
-import { Appearance } from 'react-native';
+import { Appearance, AppState } from 'react-native';
+import type { ColorSchemeName } from 'react-native';
 import { getModel, getUniqueIdSync } from 'react-native-device-info';
 import {
   getCountry,
@@ -8,6 +9,15 @@ import {
 } from 'react-native-localize';
 import type { Device } from '../PlatformServices';
 
+let colorScheme: ColorSchemeName = 'unspecified';
+
+// iOS applies the scheme only to existing windows, and a background launch has none.
+AppState.addEventListener('change', appState => {
+  if (appState === 'active') {
+    Appearance.setColorScheme(colorScheme);
+  }
+});
+
 export const device: Device = {
   getId: getUniqueIdSync,
   getName: getModel,
@@ -15,8 +25,8 @@ export const device: Device = {
   getRegion: getCountry,
   getTimeZone,
   getCurrency: () => getCurrencies()[0],
-  setAppearance: appearance =>
-    Appearance.setColorScheme(
-      appearance === 'system' ? 'unspecified' : appearance
-    ),
+  setAppearance(appearance) {
+    colorScheme = appearance === 'system' ? 'unspecified' : appearance;
+    Appearance.setColorScheme(colorScheme);
+  },
 };
