@@ -93,7 +93,13 @@ function MapView({
   );
 }
 
+/** Android reads `userInterfaceStyle` only when it creates the map. */
+function AndroidMapView(props: MapViewProps): ReactNode {
+  const { isDark } = useTheme();
+  return <MapView key={String(isDark)} {...props} />;
+}
+
 export const maps: Maps = {
   isAvailable: () => NativeBuildFeatures.isMapAvailable(),
-  MapView,
+  MapView: Platform.OS === 'android' ? AndroidMapView : MapView,
 };
