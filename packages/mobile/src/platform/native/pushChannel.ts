@@ -23,9 +23,12 @@ export const pushChannel: PushChannel = {
   register: token => NativePush.requestRegistration(token),
   unregister: () => NativePush.unregister(),
   onRegistration(listener) {
-    const subscription = NativePush.onRegistration(event =>
-      listener(parseRegistrationEvent(event))
-    );
+    const subscription = NativePush.onRegistration(event => {
+      if (event.type === 'failed') {
+        console.error('Push registration failed:', event.reason);
+      }
+      listener(parseRegistrationEvent(event));
+    });
     return () => subscription.remove();
   },
   onMessage(listener) {
