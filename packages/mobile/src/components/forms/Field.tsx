@@ -28,9 +28,11 @@ export function FieldErrorText({ error }: FieldErrorTextProps): ReactNode {
   const text = t(`errors.fields.${code}`, ERROR_TEXT_VALUES);
   useVoiceOverAnnouncement(text);
   return (
-    <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-      {text}
-    </Text>
+    <View role="alert" aria-live="polite">
+      <Text variant="caption" tone="danger">
+        {text}
+      </Text>
+    </View>
   );
 }
 

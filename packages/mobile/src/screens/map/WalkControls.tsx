@@ -3,6 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/layout/Columns';
@@ -60,9 +61,11 @@ export function WalkControls({
         />
       </Columns>
       {isWalking && locationState === 'locating' && (
-        <Text aria-live="polite" variant="caption" tone="neutral" isCentered>
-          {t('map.location.locating')}
-        </Text>
+        <View aria-live="polite">
+          <Text variant="caption" tone="neutral" isCentered>
+            {t('map.location.locating')}
+          </Text>
+        </View>
       )}
       {hazardsDisabledReason === 'permissionMissing' && (
         <Text variant="caption" tone="neutral" isCentered>

@@ -35,14 +35,11 @@ export function UsageCard({
   return (
     <Card style={styles.card}>
       <View style={styles.switcher}>
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="bodyStrong"
-          style={styles.month}
-        >
-          {formatMonth(month)}
-        </Text>
+        <View aria-live="polite" style={styles.month}>
+          <Text role="heading" variant="bodyStrong">
+            {formatMonth(month)}
+          </Text>
+        </View>
         <IconButton
           variant="link"
           icon={ChevronLeft}
@@ -96,6 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginRight: -spacing.md,
   },
-  month: { flexGrow: 1 },
+  month: { flex: 1 },
   totals: { gap: spacing.md, paddingBottom: spacing.md },
 });
