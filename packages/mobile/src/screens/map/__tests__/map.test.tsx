@@ -57,7 +57,7 @@ describe('Map', () => {
   it('shows only the car while location is denied', async () => {
     await launchMap({ switches: { location: false } });
 
-    await screen.findByText('Location is off');
+    await screen.findByText('Precise location is off');
 
     expect(screen.getByRole('img', { name: 'Octavia' })).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: 'Your position' })).toBeNull();
