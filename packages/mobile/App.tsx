@@ -10,6 +10,7 @@ import type { BuildConfig } from './src/config/BuildConfig';
 import { LanguageProvider } from './src/context/LanguageProvider';
 import { PlatformContext } from './src/context/PlatformContext';
 import { ThemeProvider } from './src/context/ThemeProvider';
+import { useForegroundPushes } from './src/hooks/useForegroundPushes';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { PlatformServices } from './src/platform/PlatformServices';
 import { RecoveryScreen } from './src/screens/recovery/RecoveryScreen';
@@ -20,6 +21,12 @@ interface AppProps {
   buildConfig: BuildConfig;
   /** The screens to start on, in place of the last car's dashboard. */
   initialNavigationState?: InitialState;
+}
+
+/** Stands outside the error boundary, so that an alarm also shows over the recovery screen. */
+function ForegroundPushes(): null {
+  useForegroundPushes();
+  return null;
 }
 
 export function App({
@@ -37,6 +44,7 @@ export function App({
         <platform.SafeAreaProvider>
           <StoreProvider store={store}>
             <PersistGate persistor={persistor}>
+              <ForegroundPushes />
               <LanguageProvider>
                 <ThemeProvider>
                   <ErrorBoundary

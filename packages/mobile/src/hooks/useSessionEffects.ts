@@ -3,7 +3,7 @@ import { useConnectionMonitoring } from './useConnectionMonitoring';
 import { useAccessSchedule } from './useAccessSchedule';
 import { useCarsRefresh } from './useCars';
 import { useEventStream } from './useEventStream';
-import { usePushMessages } from './usePushMessages';
+import { useNotificationTaps } from './useNotificationTaps';
 import { usePushRegistration } from './usePushRegistration';
 import { useLocaleUpload } from './useSettings';
 
@@ -15,6 +15,6 @@ export function useSessionEffects(): void {
   useEventStream();
   useConnectionMonitoring();
   usePushRegistration();
-  usePushMessages();
+  useNotificationTaps();
   useLocaleUpload();
 }

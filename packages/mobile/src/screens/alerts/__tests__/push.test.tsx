@@ -10,6 +10,7 @@ import {
   pressControl,
 } from '../../../__tests__/support';
 import { setAppState } from '../../../__tests__/support/appState';
+import { waitForNotification } from '../../../__tests__/support/notifications';
 import { setUpRequestLog } from '../../../__tests__/support/requests';
 
 const { waitForResponse } = setUpRequestLog();
@@ -18,14 +19,6 @@ async function launchRegisteredApp() {
   const app = await launchDashboard();
   await waitForResponse('/push-registration');
   return app;
-}
-
-async function waitForNotification({ pushChannel, notifications }) {
-  await waitFor(async () => {
-    await pushChannel.deliverPushes(backend.simulatorUrl);
-    expect(notifications.shownMessages).toHaveLength(1);
-  });
-  return notifications.shownMessages[0];
 }
 
 describe('Push permission', () => {
