@@ -23,6 +23,7 @@ import {
   renderAlertMessage,
   renderAlertPush,
   renderAlertSms,
+  renderRedactedAlertMessage,
 } from './renderAlert';
 import { isAlertVisible } from './visibility';
 
@@ -50,7 +51,10 @@ function createUserMessages(
   // The owner also gets an alarm by mail, because push may not be set up.
   if (isAlarm && access.role === 'owner') {
     const { id: userId, email, locale } = user;
-    const content = renderMail(email, renderAlertMessage(alert, car, locale));
+    const message = user.isEmailConfirmed
+      ? renderAlertMessage(alert, car, locale)
+      : renderRedactedAlertMessage(alert, car, locale);
+    const content = renderMail(email, message);
     messages.push({ channel: 'mail', address: email, userId, content });
   }
   return messages;

@@ -44,6 +44,10 @@ function describePosition(
     : `${texts.position}: ${coordinates}`;
 }
 
+function describeTime(alert: NewAlert, car: CarRow, locale: Locale): string {
+  return `${ALERT_TEXTS[locale].time}: ${formatZonedTime(alert.createdAt, locale, car.timeZone)}`;
+}
+
 /** Leaves the position out if `alert.position` is null. */
 export function renderAlertPush(
   alert: NewAlert,
@@ -74,13 +78,30 @@ export function renderAlertMessage(
     paragraphs: [
       advice,
       describePosition(alert, car, locale),
-      `${texts.time}: ${formatZonedTime(alert.createdAt, locale, car.timeZone)}`,
+      describeTime(alert, car, locale),
       `${texts.car}: ${describeCar(car)}`,
       `${texts.owner}: ${car.owner.displayName} (${car.owner.email})`,
     ],
     action: alert.position
       ? { label: texts.openMap, url: getMapUrl(alert.position) }
       : undefined,
+  };
+}
+
+/**
+ * For an unconfirmed address, which may be mistyped. It has no position, and no
+ * plate, with which the address's holder could sign in to the owner's account.
+ */
+export function renderRedactedAlertMessage(
+  alert: NewAlert,
+  car: CarRow,
+  locale: Locale
+): Message {
+  const { title, advice } = ALERT_TEXTS[locale].types[alert.type];
+  return {
+    locale,
+    title: `${car.name}: ${title}`,
+    paragraphs: [advice, describeTime(alert, car, locale)],
   };
 }
 

@@ -3,7 +3,9 @@ import { queryRow, queryRows } from '../../db/query';
 import type { Database } from '../../db/query';
 
 export interface UserRecipient
-  extends Pick<User, 'id' | 'email' | 'locale'>, NotificationSettings {
+  extends
+    Pick<User, 'id' | 'email' | 'isEmailConfirmed' | 'locale'>,
+    NotificationSettings {
   /** The user's sessions that have a push registration. */
   pushSessionIds: string[];
 }
@@ -14,7 +16,8 @@ export function selectRecipients(
 ): Promise<UserRecipient[]> {
   return queryRows(
     db,
-    `SELECT id, email, locale, muted_alert_types AS "mutedAlertTypes",
+    `SELECT id, email, email_confirmed_at IS NOT NULL AS "isEmailConfirmed",
+            locale, muted_alert_types AS "mutedAlertTypes",
             ARRAY(SELECT session_id FROM push_registrations JOIN sessions ON sessions.id = session_id
                   WHERE sessions.user_id = users.id) AS "pushSessionIds"
      FROM users WHERE id = ANY($1)`,

@@ -199,6 +199,21 @@ describe('a break-in', () => {
     expect(listAlertMails(contact.email)).toEqual([]);
   });
 
+  it('is mailed to an unconfirmed address without the plate and the position', async () => {
+    const owner = await createTestUser({ isEmailConfirmed: false });
+    const { car, reportEvent } = await connectAlertingCar(
+      await pairTestCar({ owner })
+    );
+
+    await reportEvent('breakIn');
+    await waitForDeliveries(car);
+
+    expect(listAlertMails(owner.email)[0].text.split('\n\n')).toEqual([
+      "Don't confront anyone. If it is a theft, call the police.",
+      'Time: 8 Jan, 12:00 UTC',
+    ]);
+  });
+
   it.each([
     ['has effective access', 1, {}, []],
     ['has no booking', 0, { requiresBooking: true }, []],
