@@ -1,5 +1,6 @@
 import { COMMAND_TIMEOUT_MS } from '@fobless/shared';
 import { describe, expect, it } from 'vitest';
+import { waitForRow } from '../../__tests__/faults/support';
 import {
   connectTestUnit,
   createTestCommand,
@@ -10,6 +11,9 @@ import {
   setUpTestServer,
   waitForCommandState,
 } from '../../__tests__/support';
+import { runInTransaction } from '../../db/query';
+import { lockCar } from '../../services/cars/queries';
+import { retryPendingImmobilize } from '../../services/commands/pendingImmobilize';
 
 setUpTestServer();
 
@@ -37,6 +41,12 @@ async function countImmobilizeCommands(car) {
     [car.id]
   );
   return rows.length;
+}
+
+function waitForBlockedStatement() {
+  return waitForRow(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+  );
 }
 
 describe('pending immobilize', () => {
@@ -106,6 +116,27 @@ describe('pending immobilize', () => {
     await createTestCommand(owner, car, 'release');
 
     expect(await getIsPending(owner, car)).toBe(false);
+  });
+
+  it('sends a release after the attempt that starts at the same moment', async () => {
+    const { owner, unit, car } = await pairCarWithPendingImmobilize();
+    let release;
+    await runInTransaction(server.context.pool, async db => {
+      await lockCar(db, car.id);
+      release = createTestCommand(owner, car, 'release');
+      await waitForBlockedStatement();
+      await retryPendingImmobilize(db, [car.id], server.clock.now());
+    });
+    await release;
+
+    const connection = await connectTestUnit(unit);
+
+    await expect
+      .poll(() => connection.listMessages('command'))
+      .toMatchObject([
+        { commandType: 'immobilize' },
+        { commandType: 'release' },
+      ]);
   });
 
   it('does not become pending if the owner released before the timeout', async () => {

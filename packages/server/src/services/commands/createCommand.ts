@@ -7,6 +7,7 @@ import type { Database } from '../../db/query';
 import { ApiError, createNotFoundError } from '../../helpers/ApiError';
 import type { CarScope } from '../access/accessControl';
 import { recordRefusedCommand } from '../activity/recordActivity';
+import { lockCar } from '../cars/queries';
 import { getDefaultCarId } from '../cars/readCars';
 import type { RateLimit } from '../rateLimiter';
 import { findCommandTarget } from './commandTarget';
@@ -97,9 +98,14 @@ export async function createCommand(
     unitId: car.unitId,
   };
   // Only these two types write more than the command's row.
-  return type === 'immobilize' || type === 'release'
-    ? runInTransaction(context.pool, db => queueCommand(db, newCommand, now))
-    : queueCommand(context.pool, newCommand, now);
+  if (type === 'immobilize' || type === 'release') {
+    return runInTransaction(context.pool, async db => {
+      // Locked before the insert, so that no retry of an immobilize is queued behind a release.
+      await lockCar(db, carId);
+      return queueCommand(db, newCommand, now);
+    });
+  }
+  return queueCommand(context.pool, newCommand, now);
 }
 
 /** A limited token can only lock and unlock the user's default car. */
