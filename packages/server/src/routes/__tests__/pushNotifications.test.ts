@@ -202,4 +202,19 @@ describe('POST /commands/:id/notify', () => {
 
     expect((await phone.waitForPush()).body).toBe(expectedBody);
   });
+
+  it('promises no retry of an immobilize that a release has withdrawn', async () => {
+    const { owner, car } = await pairTestCar();
+    const phone = await registerTestPhone(owner);
+    const command = await createTestCommand(owner, car, 'immobilize');
+    await requestResultPush(owner, command);
+    await createTestCommand(owner, car, 'release');
+
+    server.clock.advanceBy(COMMAND_TIMEOUT_MS);
+    await expireCommands(server.context);
+
+    expect((await phone.waitForPush()).body).toBe(
+      'Car not reachable; try again.'
+    );
+  });
 });

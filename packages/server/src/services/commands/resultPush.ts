@@ -7,10 +7,11 @@ import { queueNotification } from '../notifications/queue';
 import type { NotificationText } from '../notifications/queue';
 import type { CommandRow } from './queries';
 import { selectResultPushRequest } from './resultPushQueries';
+import type { ResultPushRequest } from './resultPushQueries';
 
 function renderResultText(
   { type, state, mayHaveRun }: Command,
-  carName: string,
+  { carName, isImmobilizePending }: ResultPushRequest,
   locale: Locale
 ): NotificationText {
   const texts = COMMAND_RESULT_TEXTS[locale];
@@ -18,7 +19,7 @@ function renderResultText(
   if (state === 'done') {
     return { title, body: texts.done };
   }
-  if (type === 'immobilize' && state === 'timeout') {
+  if (type === 'immobilize' && state === 'timeout' && isImmobilizePending) {
     return { title, body: texts.immobilizePending };
   }
   if (mayHaveRun) {
@@ -45,8 +46,7 @@ export async function queueResultPushIfRequested(
         key: `commandResult:${id}`,
         target: { screen: 'car', carId },
         channel: state === 'done' ? 'updates' : 'warnings',
-        renderText: locale =>
-          renderResultText(command, request.carName, locale),
+        renderText: locale => renderResultText(command, request, locale),
       },
       new Date(updatedAt)
     );
