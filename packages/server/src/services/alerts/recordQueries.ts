@@ -1,6 +1,6 @@
 // What the alert rules read from stored records. Each query is a short index scan.
 import type { Position, UnitRecord, UnitStatus } from '@fobless/shared';
-import { queryOptionalRow, queryRows } from '../../db/query';
+import { queryOptionalRow, queryRow, queryRows } from '../../db/query';
 import type { Database } from '../../db/query';
 import type { ChangedRange } from '../records/changedRanges';
 
@@ -32,6 +32,20 @@ export async function selectPreviousStatus(
     [carId, recordedAt, sequenceNumber]
   );
   return record?.status ?? null;
+}
+
+/** Returns the time of the car's first record at or after `startAt`. */
+export async function selectNextRecordTime(
+  db: Database,
+  carId: string,
+  startAt: Date
+): Promise<string | null> {
+  const { recordedAt } = await queryRow<{ recordedAt: string | null }>(
+    db,
+    'SELECT min(recorded_at) AS "recordedAt" FROM records WHERE car_id = $1 AND recorded_at >= $2',
+    [carId, startAt]
+  );
+  return recordedAt;
 }
 
 /** A coordinate of 0 means no fix, as in `getReportedPosition`. */

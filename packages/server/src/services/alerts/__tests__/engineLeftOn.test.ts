@@ -98,6 +98,21 @@ describe('engineLeftOn', () => {
     expect(await listAlerts()).toEqual([]);
   });
 
+  it('is raised for a stop that follows such a silence', async () => {
+    const { reportAt, listAlerts } = await connectAlertingCar();
+    await reportAt('12:00', { engineOn: true, odometerKm: 1000 });
+    await reportAt('12:09', { engineOn: true, odometerKm: 1008 });
+    await runTimersAt('12:25');
+    await reportAt('12:30', { engineOn: true, odometerKm: 1030 });
+    await reportAt('12:35', { engineOn: true, odometerKm: 1030 });
+
+    await runTimersAt('12:40');
+
+    expect(await listAlerts()).toMatchObject([
+      { type: 'engineLeftOn', createdAt: getTestTime('12:40') },
+    ]);
+  });
+
   it('is not raised while the unit reports a remote start', async () => {
     const { reportAt, listAlerts } = await connectAlertingCar();
     await reportAt('12:00', { ...IDLING, climateOn: true });

@@ -27,6 +27,7 @@ export interface TimedRule {
    */
   findAlertTime?: (
     db: Database,
-    period: ConditionPeriod
+    period: ConditionPeriod,
+    now: Date
   ) => Promise<Date | null>;
 }

@@ -10,7 +10,7 @@ import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { max } from 'date-fns/max';
 import type { Database } from '../../../db/query';
 import { getReportedPosition } from '../../records/sensorTracking';
-import { selectRecordsUntil } from '../recordQueries';
+import { selectNextRecordTime, selectRecordsUntil } from '../recordQueries';
 import type { StoredRecord } from '../recordQueries';
 import { selectEngineRunFacts } from './engineRunQueries';
 import type { ConditionPeriod, TimedRule } from './TimedRule';
@@ -51,12 +51,13 @@ async function findStopRecord(
   );
 }
 
-/** Counts from the last movement. Returns null if the unit went silent while moving. */
+/** Counts from the last movement. Returns `period.endAt`, or a later time to wait for. */
 async function findIdleAlertTime(
   db: Database,
-  period: ConditionPeriod
-): Promise<Date | null> {
-  const { firstRecord, lastRecord, endAt } = period;
+  period: ConditionPeriod,
+  now: Date
+): Promise<Date> {
+  const { carId, firstRecord, lastRecord, endAt } = period;
   const stopRecord = await findStopRecord(db, period);
   const alertAt = addMilliseconds(stopRecord.recordedAt, DURATION_MS);
   if (alertAt > endAt) {
@@ -66,7 +67,14 @@ async function findIdleAlertTime(
     stopRecord === firstRecord ||
     differenceInMilliseconds(lastRecord.recordedAt, stopRecord.recordedAt) >=
       MIN_STOP_DURATION_MS;
-  return isStopConfirmed ? endAt : null;
+  if (isStopConfirmed) {
+    return endAt;
+  }
+  // The unit went silent while moving, so the period must include its next record.
+  const nextRecordedAt = await selectNextRecordTime(db, carId, endAt);
+  return nextRecordedAt
+    ? addMilliseconds(nextRecordedAt, 1)
+    : addMilliseconds(now, DURATION_MS);
 }
 
 export const engineLeftOnRule: TimedRule = {
@@ -77,7 +85,7 @@ export const engineLeftOnRule: TimedRule = {
     }
     return engineOn && !climateOn ? 'met' : 'indeterminate';
   },
-  async findAlertTime(db, period) {
+  async findAlertTime(db, period, now) {
     const { isDriverRecognised, remoteStartedAt } = await selectEngineRunFacts(
       db,
       period
@@ -85,13 +93,9 @@ export const engineLeftOnRule: TimedRule = {
     if (isDriverRecognised) {
       return null;
     }
-    const alertAt = await findIdleAlertTime(db, period);
+    const alertAt = await findIdleAlertTime(db, period, now);
     // Without `climateOn`, only the command shows that a remote start is running.
-    if (
-      alertAt &&
-      remoteStartedAt &&
-      period.firstRecord.status.climateOn === undefined
-    ) {
+    if (remoteStartedAt && period.firstRecord.status.climateOn === undefined) {
       return max([
         alertAt,
         addMilliseconds(remoteStartedAt, CLIMATE_DURATION_MS + DURATION_MS),

@@ -80,7 +80,9 @@ async function fireTimer(
     return;
   }
   const { findAlertTime } = TIMED_RULES[timer.alertType];
-  const alertTime = findAlertTime ? await findAlertTime(db, period) : endAt;
+  const alertTime = findAlertTime
+    ? await findAlertTime(db, period, now)
+    : endAt;
   if (alertTime && alertTime > endAt) {
     await fireTimer(db, timer, alertTime, now);
   } else if (alertTime) {
