@@ -18,6 +18,7 @@ export type Signal =
   /** One user should refetch it. Publish `cars` when a car joins or leaves their list. */
   | { type: 'userResourceChanged'; userId: string; resourceType: ResourceType }
   | { type: 'unitConfigChanged'; unitId: string }
+  | { type: 'unitKeyReplaced'; unitId: string }
   | { type: 'unitConnectionReplaced'; unitId: string; connectionId: string }
   | { type: 'jobDue'; jobName: string };
 

@@ -99,6 +99,8 @@ export class UnitGateway {
   private handleSignal(signal: Signal): void {
     if (signal.type === 'unitConnectionReplaced') {
       this.findConnection(signal)?.transport.close();
+    } else if (signal.type === 'unitKeyReplaced') {
+      this.connectionsByUnitId.get(signal.unitId)?.transport.close();
     } else if (signal.type === 'unitConfigChanged') {
       void this.connectionsByUnitId.get(signal.unitId)?.synchronizeUnit();
     } else if (signal.type === 'commandChanged') {

@@ -3,8 +3,10 @@ import {
   connectTestUnit,
   createTestUnit,
   createTestUser,
+  openTestSocket,
   pairTestCar,
   requestPairing,
+  server,
   setUpTestServer,
 } from '../../__tests__/support';
 import { replaceSecretScript } from '../replaceSecret';
@@ -52,5 +54,17 @@ describe('npm run unit:replace-secret', () => {
     await connection.waitForClose();
     await expect(connectTestUnit(unit)).rejects.toThrow('401');
     await connectTestUnit(credentials);
+  });
+
+  it("closes the old key's connection even if its hello comes afterwards", async () => {
+    const unit = await createTestUnit();
+    const socket = await openTestSocket(`${server.url}/units/connect`, {
+      auth: `${unit.serial}:${unit.unitKey}`,
+    });
+
+    await replaceSecret(unit, 'key');
+    socket.sendMessage({ type: 'hello', firmware: '1.0.0' });
+
+    expect(await socket.waitForClose()).toBe(1006);
   });
 });

@@ -31,7 +31,7 @@ export async function replaceUnitKey(
   const unitKey = generateToken();
   await updateUnitKey(db, unit.id, hashSecret(unitKey));
   await publishSignals(db, [
-    { type: 'unitConfigChanged', unitId: unit.id },
+    { type: 'unitKeyReplaced', unitId: unit.id },
     ...createPresenceSignals([unit]),
   ]);
   return unitKey;
