@@ -19,12 +19,21 @@ function parseOptions<Schema extends z.ZodObject>(
   schema: Schema,
   args: string[]
 ): z.output<Schema> {
-  const { values } = parseArgs({
+  const { values, tokens } = parseArgs({
     args,
+    tokens: true,
     options: Object.fromEntries(
       Object.keys(schema.shape).map(name => [name, { type: 'string' as const }])
     ),
   });
+  // parseArgs keeps only the last value of a repeated option.
+  const names = tokens.flatMap(token =>
+    token.kind === 'option' ? token.name : []
+  );
+  const repeatedName = names.find((name, index) => names.indexOf(name) < index);
+  if (repeatedName) {
+    throw new Error(`--${repeatedName}: must be given once`);
+  }
   const result = schema.safeParse(values);
   if (!result.success) {
     const problems = result.error.issues.map(

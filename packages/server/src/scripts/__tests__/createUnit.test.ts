@@ -39,6 +39,14 @@ describe('npm run unit:create', () => {
       stderr: expect.stringContaining('--tier'),
     });
   });
+
+  it('refuses a repeated option', async () => {
+    const args = ['--tier=exclusive', '--add-ons=climate', '--add-ons=siren'];
+
+    await expect(runScript(createUnitScript, ...args)).rejects.toThrow(
+      '--add-ons: must be given once'
+    );
+  });
 });
 
 describe('npm run unit:create --imei', () => {
