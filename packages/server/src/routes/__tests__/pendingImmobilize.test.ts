@@ -13,12 +13,14 @@ import {
 } from '../../__tests__/support';
 import { runInTransaction } from '../../db/query';
 import { lockCar } from '../../services/cars/queries';
+import { expireCommands } from '../../services/commands/lifecycle';
 import { retryPendingImmobilize } from '../../services/commands/pendingImmobilize';
 
 setUpTestServer();
 
 async function timeOutCommand(owner, command) {
   server.clock.advanceBy(COMMAND_TIMEOUT_MS);
+  await expireCommands(server.context);
   await waitForCommandState(owner, command, 'timeout');
 }
 
