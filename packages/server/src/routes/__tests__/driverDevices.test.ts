@@ -7,6 +7,7 @@ import {
   getTestTime,
   setUpTestServer,
 } from '../../__tests__/support';
+import { createTestRenter } from '../../__tests__/support/sharing';
 import {
   createEarlierDriver,
   createTestRecords,
@@ -109,6 +110,22 @@ describe('driver recognition', () => {
       await createTestDriver(car),
       car,
       getTestTime('10:00')
+    );
+
+    expect(getError(response)).toMatchObject({
+      status: 400,
+      fields: { connectedAt: 'outsideAccess' },
+    });
+  });
+
+  it('returns 400 for a connection of a renter whose rental has not started', async () => {
+    const { owner, car } = await pairPricedCar();
+    const renter = await createTestRenter(owner, car, '14:00', '16:00');
+
+    const response = await reportTestConnection(
+      renter,
+      car,
+      getTestTime('12:30')
     );
 
     expect(getError(response)).toMatchObject({
