@@ -30,6 +30,7 @@ export async function insertTracker(
   );
 }
 
+/** An unpaired tracker starts without counters, because it may be in another car now. */
 export function selectTrackers(
   db: Database,
   imeis: string[]
@@ -38,7 +39,9 @@ export function selectTrackers(
     db,
     `SELECT unit_id AS "unitId", serial, imei, snapshot,
             siren_output AS "sirenOutput", heater_output AS "heaterOutput",
-            json_build_object('activeEventFlags', active_event_flags, 'counterIds', counter_ids) AS state
+            json_build_object(
+              'activeEventFlags', active_event_flags,
+              'counterIds', CASE WHEN car_id IS NULL THEN '{}' ELSE counter_ids END) AS state
      FROM teltonika_trackers
      JOIN unit_statuses USING (unit_id)
      JOIN units ON units.id = unit_id

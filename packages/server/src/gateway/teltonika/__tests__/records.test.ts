@@ -2,6 +2,7 @@ import { encodeRecordFrame } from '@fobless/dev/src/simulator/teltonika/trackerC
 import { describe, expect, it } from 'vitest';
 import {
   getTestStatus,
+  pairTestCar,
   queryTestDatabase,
   refuseRows,
 } from '../../../__tests__/support';
@@ -175,6 +176,18 @@ describe('records', () => {
     await expect
       .poll(() => listCarItems('/trips', owner, car))
       .toMatchObject([{ startKm: 1000, endKm: 1004 }]);
+  });
+
+  it("uses the tracker's own odometer in a next car that reports none", async () => {
+    const { owner, unit, car, tracker } = await pairTestTracker();
+    await tracker.storeRecord({ 87: 48_000_000 });
+    const { body: activation } = await owner.api.delete(`/cars/${car.id}`);
+    const movedTracker = await connectTestTracker(unit);
+    const { car: nextCar } = await pairTestCar({ owner, unit: activation });
+
+    await movedTracker.storeRecord({ 16: 5_000_000 }, { time: '12:01' });
+
+    expect((await getTestStatus(owner, nextCar)).odometerKm).toBe(5000);
   });
 
   it.each([
