@@ -29,7 +29,7 @@ export const COMMAND_RESULT_TEXTS: Record<Locale, CommandResultTexts> = {
     mayHaveRun:
       "The car didn't confirm it, but it may have worked. Check the car's status.",
     immobilizePending:
-      'Car not reachable. Fobless will try again as soon as it connects.',
+      "The car hasn't confirmed it yet. Fobless will try again when the car connects or its engine stops.",
   },
   de: {
     commandNames: {
@@ -49,7 +49,7 @@ export const COMMAND_RESULT_TEXTS: Record<Locale, CommandResultTexts> = {
     mayHaveRun:
       'Das Auto hat es nicht bestätigt, aber vielleicht hat es geklappt. Prüfe den Status.',
     immobilizePending:
-      'Auto nicht erreichbar. Fobless versucht es erneut, sobald es sich verbindet.',
+      'Das Auto hat es noch nicht bestätigt. Fobless versucht es erneut, sobald es erreichbar oder der Motor aus ist.',
   },
   pl: {
     commandNames: {
@@ -69,7 +69,7 @@ export const COMMAND_RESULT_TEXTS: Record<Locale, CommandResultTexts> = {
     mayHaveRun:
       'Auto nie potwierdziło polecenia, ale mogło je wykonać. Sprawdź jego stan.',
     immobilizePending:
-      'Brak łączności z autem. Fobless ponowi próbę, gdy tylko auto się połączy.',
+      'Auto jeszcze nie potwierdziło polecenia. Fobless ponowi próbę, gdy auto się połączy lub zgasi silnik.',
   },
   cs: {
     commandNames: {
@@ -89,6 +89,6 @@ export const COMMAND_RESULT_TEXTS: Record<Locale, CommandResultTexts> = {
     mayHaveRun:
       'Auto příkaz nepotvrdilo, ale mohlo ho provést. Zkontrolujte jeho stav.',
     immobilizePending:
-      'Auto není dostupné. Fobless to zkusí znovu, jakmile se auto připojí.',
+      'Auto příkaz zatím nepotvrdilo. Fobless to zkusí znovu, až se auto připojí nebo vypne motor.',
   },
 };

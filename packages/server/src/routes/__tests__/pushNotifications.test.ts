@@ -1,6 +1,7 @@
 import { COMMAND_TIMEOUT_MS } from '@fobless/shared';
 import { describe, expect, it } from 'vitest';
 import {
+  connectTestUnit,
   createApiClient,
   createTestCommand,
   createTestUser,
@@ -190,7 +191,7 @@ describe('POST /commands/:id/notify', () => {
     ['unlock', 'Car not reachable; try again.'],
     [
       'immobilize',
-      'Car not reachable. Fobless will try again as soon as it connects.',
+      "The car hasn't confirmed it yet. Fobless will try again when the car connects or its engine stops.",
     ],
   ])('reports a timeout of %s', async (type, expectedBody) => {
     const { owner, car } = await pairTestCar();
@@ -201,6 +202,25 @@ describe('POST /commands/:id/notify', () => {
     await expireCommands(server.context);
 
     expect((await phone.waitForPush()).body).toBe(expectedBody);
+  });
+
+  it('promises a retry of an immobilize that found the ignition on', async () => {
+    const { owner, unit, car } = await pairTestCar();
+    const phone = await registerTestPhone(owner);
+    const connection = await connectTestUnit(unit);
+    const command = await createTestCommand(owner, car, 'immobilize');
+    await requestResultPush(owner, command);
+    await waitForCommandState(owner, command, 'sent');
+
+    connection.sendMessage({
+      type: 'commandResult',
+      commandId: command.id,
+      errorCode: 'ignitionOn',
+    });
+
+    expect((await phone.waitForPush()).body).toBe(
+      "The car hasn't confirmed it yet. Fobless will try again when the car connects or its engine stops."
+    );
   });
 
   it('promises no retry of an immobilize that a release has withdrawn', async () => {

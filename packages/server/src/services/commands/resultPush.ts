@@ -19,7 +19,7 @@ function renderResultText(
   if (state === 'done') {
     return { title, body: texts.done };
   }
-  if (type === 'immobilize' && state === 'timeout' && isImmobilizePending) {
+  if (type === 'immobilize' && isImmobilizePending) {
     return { title, body: texts.immobilizePending };
   }
   if (mayHaveRun) {
