@@ -9,6 +9,8 @@ import {
   setUpTestServer,
   TEST_PASSWORD,
 } from '../../__tests__/support';
+import { sendDuringTransaction } from '../../__tests__/support/races';
+import { replacePassword } from '../../services/accounts/passwords';
 
 setUpTestServer();
 
@@ -22,6 +24,12 @@ async function signInSecondDevice(user) {
   server.clock.advanceBy(1);
   const { body } = await requestLogin(user, { deviceName: 'iPad' }).expect(200);
   return createApiClient(body.token);
+}
+
+function sendDuringPasswordReset(user, request) {
+  return sendDuringTransaction(request, db =>
+    replacePassword(db, user, 'new password hash')
+  );
 }
 
 describe('sign-in', () => {
@@ -54,6 +62,14 @@ describe('sign-in', () => {
     );
 
     expect(responses.map(({ status }) => status)).toEqual(Array(12).fill(200));
+  });
+
+  it('refuses a password that a concurrent reset replaces', async () => {
+    const user = await createTestUser();
+
+    const response = await sendDuringPasswordReset(user, requestLogin(user));
+
+    expect(getError(response).code).toBe('credentialsInvalid');
   });
 });
 
@@ -131,6 +147,19 @@ describe('password change', () => {
     const response = await requestPasswordChange(
       await createTestUser(),
       'wrong password'
+    );
+
+    expect(getError(response).fields).toEqual({
+      currentPassword: 'passwordIncorrect',
+    });
+  });
+
+  it('does not overwrite a concurrent reset', async () => {
+    const user = await createTestUser();
+
+    const response = await sendDuringPasswordReset(
+      user,
+      requestPasswordChange(user, TEST_PASSWORD)
     );
 
     expect(getError(response).fields).toEqual({

@@ -1,3 +1,5 @@
+// A password is verified outside any transaction, because argon2 is slow. The
+// transaction that relies on the result then checks that the hash is unchanged.
 import { MINUTE_MS } from '@fobless/shared';
 import type {
   ChangePasswordRequest,
@@ -15,6 +17,7 @@ import { deleteResetCodes } from './mailedCodeQueries';
 import type { ActiveSession } from './sessionQueries';
 import { createSession, endOtherSessions } from './sessions';
 import {
+  lockPasswordHash,
   selectPasswordHash,
   selectUser,
   selectUserByEmail,
@@ -38,26 +41,31 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFC'));
 }
 
-async function isPasswordCorrect(
-  db: Database,
-  userId: string,
+function isPasswordCorrect(
+  passwordHash: string,
   password: string
 ): Promise<boolean> {
-  const passwordHash = await selectPasswordHash(db, userId);
-  return (
-    passwordHash !== null && verify(passwordHash, password.normalize('NFC'))
-  );
+  return verify(passwordHash, password.normalize('NFC'));
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError('credentialsInvalid', 'email or password is incorrect');
+}
+
+function createIncorrectPasswordError(): ApiError {
+  return createInvalidInputError({ currentPassword: 'passwordIncorrect' });
 }
 
 async function verifyCredentials(
   db: Database,
   { email, password }: LoginRequest
-): Promise<User> {
+): Promise<{ user: User; passwordHash: string }> {
   const user = await selectUserByEmail(db, email);
-  if (!user || !(await isPasswordCorrect(db, user.id, password))) {
-    throw new ApiError('credentialsInvalid', 'email or password is incorrect');
+  const passwordHash = user && (await selectPasswordHash(db, user.id));
+  if (!passwordHash || !(await isPasswordCorrect(passwordHash, password))) {
+    throw createInvalidCredentialsError();
   }
-  return user;
+  return { user, passwordHash };
 }
 
 export async function signInWithPassword(
@@ -66,7 +74,7 @@ export async function signInWithPassword(
   ipAddress: string
 ): Promise<SignInResult> {
   const { email, deviceName } = request;
-  const user = await rateLimiter.countFailure(
+  const { user, passwordHash } = await rateLimiter.countFailure(
     FAILURES_PER_EMAIL_AND_CLIENT,
     `${email} ${ipAddress}`,
     () =>
@@ -74,8 +82,13 @@ export async function signInWithPassword(
         verifyCredentials(pool, request)
       )
   );
-  const session = { userId: user.id, deviceName };
-  return { token: await createSession(pool, session, clock.now()), user };
+  return runInTransaction(pool, async db => {
+    if (!(await lockPasswordHash(db, user.id, passwordHash))) {
+      throw createInvalidCredentialsError();
+    }
+    const session = { userId: user.id, deviceName };
+    return { token: await createSession(db, session, clock.now()), user };
+  });
 }
 
 /** Sets or removes the password, and ends everything that the earlier one allowed. */
@@ -96,20 +109,24 @@ export async function changePassword(
   { currentPassword = '', newPassword }: ChangePasswordRequest
 ): Promise<void> {
   const user = await selectUser(pool, session.userId);
+  const currentHash = await selectPasswordHash(pool, user.id);
   await rateLimiter.countFailure(
     FAILURES_PER_EMAIL_AND_CLIENT,
     `${user.email} ${session.id}`,
     async () => {
       if (
-        user.hasPassword &&
-        !(await isPasswordCorrect(pool, user.id, currentPassword))
+        currentHash &&
+        !(await isPasswordCorrect(currentHash, currentPassword))
       ) {
-        throw createInvalidInputError({ currentPassword: 'passwordIncorrect' });
+        throw createIncorrectPasswordError();
       }
     }
   );
-  const passwordHash = await hashPassword(newPassword);
-  await runInTransaction(pool, db =>
-    replacePassword(db, user, passwordHash, session.id)
-  );
+  const newHash = await hashPassword(newPassword);
+  await runInTransaction(pool, async db => {
+    if (!(await lockPasswordHash(db, user.id, currentHash))) {
+      throw createIncorrectPasswordError();
+    }
+    await replacePassword(db, user, newHash, session.id);
+  });
 }

@@ -60,6 +60,21 @@ export async function selectPasswordHash(
   return passwordHash;
 }
 
+/** Keeps the user's password from changing until `db` commits. Returns false if its hash is no longer `passwordHash`. */
+export async function lockPasswordHash(
+  db: Database,
+  userId: string,
+  passwordHash: string | null
+): Promise<boolean> {
+  const rows = await queryRows(
+    db,
+    `SELECT FROM users WHERE id = $1 AND password_hash IS NOT DISTINCT FROM $2
+     FOR NO KEY UPDATE`,
+    [userId, passwordHash]
+  );
+  return rows.length > 0;
+}
+
 export async function selectOwnedPlates(
   db: Database,
   userId: string
