@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../common';
 import { carSchema } from './schemas';
+import type { Car } from './schemas';
 import { carStatusSchema } from './status';
 
 /** All that a limited token can read. It holds no position. */
@@ -18,10 +19,22 @@ export const carOverviewSchema = z.object({
 });
 export type CarOverview = z.infer<typeof carOverviewSchema>;
 
-/** Returns the chosen car, or the first one if none in `cars` is chosen. */
-export function findDefaultCar<Car extends { id: string }>(
+function compareAcceptanceTimes(car: Car, other: Car): number {
+  return (car.access.acceptedAt ?? '').localeCompare(
+    other.access.acceptedAt ?? ''
+  );
+}
+
+/**
+ * Returns the chosen car. If none in `cars` is chosen, returns the one that the
+ * user has had longest, so that a new car never takes over a spoken "unlock".
+ */
+export function findDefaultCar(
   cars: Car[],
   defaultCarId: string | null
 ): Car | undefined {
-  return cars.find(car => car.id === defaultCarId) ?? cars[0];
+  return (
+    cars.find(car => car.id === defaultCarId) ??
+    [...cars].sort(compareAcceptanceTimes)[0]
+  );
 }

@@ -8,6 +8,7 @@ import type {
 } from '@fobless/shared';
 import type { Context } from '../../context';
 import { createPage, getPageBounds } from '../../db/pagination';
+import type { PageBounds } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { ApiError, createNotFoundError } from '../../helpers/ApiError';
 import {
@@ -51,48 +52,59 @@ export function listCarIds(
   return selectListedCarIds(pool, userId, clock.now());
 }
 
+/** Returns the cars to which the user has an active access, oldest first. Without `bounds`, all. */
+async function listCarViews(
+  db: Database,
+  userId: string,
+  now: Date,
+  bounds?: PageBounds
+): Promise<Car[]> {
+  const carIds = await selectListedCarIds(db, userId, now, bounds);
+  const accesses = await listActiveUserAccesses(db, userId, carIds, now);
+  const accessesByCarId = new Map(
+    accesses.map(access => [access.carId, access])
+  );
+  return (await selectCars(db, carIds)).flatMap(car => {
+    const access = accessesByCarId.get(car.id);
+    return access ? createCarView(car, access) : [];
+  });
+}
+
 export async function listCars(
   { pool, clock }: Context,
   userId: string,
   query: PageQuery
 ): Promise<Page<Car>> {
-  const now = clock.now();
   const bounds = getPageBounds(query);
-  const carIds = await selectListedCarIds(pool, userId, now, bounds);
-  const accesses = await listActiveUserAccesses(pool, userId, carIds, now);
-  const accessesByCarId = new Map(
-    accesses.map(access => [access.carId, access])
-  );
-  const cars = (await selectCars(pool, carIds)).flatMap(car => {
-    const access = accessesByCarId.get(car.id);
-    return access ? createCarView(car, access) : [];
-  });
+  const cars = await listCarViews(pool, userId, clock.now(), bounds);
   return createPage(cars, bounds, car => car.createdAt);
 }
 
-export async function getDefaultCarId(
-  context: Context,
-  userId: string
-): Promise<string> {
-  const { defaultCarId } = await selectUser(context.pool, userId);
-  const cars = (await listCarIds(context, userId)).map(id => ({ id }));
-  const car = findDefaultCar(cars, defaultCarId);
+export async function getDefaultCar(
+  db: Database,
+  userId: string,
+  now: Date
+): Promise<Car> {
+  const { defaultCarId } = await selectUser(db, userId);
+  const car = findDefaultCar(await listCarViews(db, userId, now), defaultCarId);
   if (!car) {
     throw new ApiError('notFound', `User ${userId} has no car`);
   }
-  return car.id;
+  return car;
+}
+
+export async function getDefaultCarId(
+  { pool, clock }: Context,
+  userId: string
+): Promise<string> {
+  return (await getDefaultCar(pool, userId, clock.now())).id;
 }
 
 export async function getDefaultCarOverview(
-  context: Context,
+  { pool, clock }: Context,
   userId: string
 ): Promise<CarOverview> {
-  const carId = await getDefaultCarId(context, userId);
-  const car = await getCar(context, {
-    userId,
-    carId,
-    now: context.clock.now(),
-  });
+  const car = await getDefaultCar(pool, userId, clock.now());
   return {
     id: car.id,
     name: car.name,

@@ -4,6 +4,7 @@ import type { Car } from '@fobless/shared';
 import type { Context } from '../../context';
 import { runInTransaction } from '../../db/query';
 import type { Database } from '../../db/query';
+import { publishSignals } from '../../db/signals';
 import { ApiError, createInvalidInputError } from '../../helpers/ApiError';
 import { SHARING_TEXTS } from '../../i18n/sharing';
 import type { TransferChange } from '../../i18n/sharing';
@@ -18,11 +19,12 @@ import {
   updateTransferOffer,
 } from '../access/queries';
 import type { TransferRecipient } from '../access/queries';
+import { updateUserProfile } from '../accounts/userQueries';
 import { recordAccessChange } from '../activity/recordActivity';
 import { queueNotification } from '../notifications/queue';
 import { addCarToUnit, removeCarFromUnit } from './pairing';
 import { lockCar } from './queries';
-import { getCar, getCarRow } from './readCars';
+import { getCar, getCarRow, getDefaultCar } from './readCars';
 
 /** Tells the recipient of an offer, and the owner of the answer. */
 function notifyTransferChange(
@@ -134,6 +136,7 @@ export async function acceptTransfer(
     await lockCar(db, scope.carId);
     const recipient = await requireRecipient(db, scope);
     const car = await getCarRow(db, scope.carId);
+    const defaultCar = await getDefaultCar(db, userId, now);
     await removeCarFromUnit(db, car, now);
     const carId = await addCarToUnit(
       db,
@@ -141,6 +144,13 @@ export async function acceptTransfer(
       car,
       now
     );
+    // The car has a new id, so voice and the watch would fall back to another car.
+    if (defaultCar.id === car.id) {
+      await updateUserProfile(db, userId, { defaultCarId: carId });
+      await publishSignals(db, [
+        { type: 'userResourceChanged', userId, resourceType: 'user' },
+      ]);
+    }
     // A delivery is deleted with its car, so this one belongs to the new car.
     await notifyTransferChange(db, { ...recipient, carId }, 'accepted', now);
     return carId;
