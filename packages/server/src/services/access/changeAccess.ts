@@ -3,7 +3,6 @@ import type {
   Access,
   AccessChangeType,
   AccessDetails,
-  TimeSlot,
   UpdateAccessRequest,
 } from '@fobless/shared';
 import { getBookingRefusal } from '@fobless/shared';
@@ -13,6 +12,7 @@ import type { Database } from '../../db/query';
 import { ApiError } from '../../helpers/ApiError';
 import { recordAccessChange } from '../activity/recordActivity';
 import { selectUpcomingBookings } from '../bookings/queries';
+import type { BookingRow } from '../bookings/queries';
 import { getBookingRow } from '../bookings/readBookings';
 import { cancelBooking, moveBooking } from '../bookings/transitions';
 import { lockCar } from '../cars/queries';
@@ -25,7 +25,11 @@ import {
   updateAccessTerms,
 } from './queries';
 import { getAccessDetails } from './readAccesses';
-import { assertValidityAllowed, getRentalSlot } from './validity';
+import {
+  assertValidityAllowed,
+  clampSlotToValidity,
+  getRentalSlot,
+} from './validity';
 
 /** Locks the access's car, and returns the access and the user's scope as they are under that lock. */
 export async function lockAccess(
@@ -45,29 +49,29 @@ export function createAccessStateError({ id, state }: Access): ApiError {
   return new ApiError('stateConflict', `Access ${id} is ${state}`);
 }
 
-async function cancelUpcomingBookings(
+async function listUnfinishedBookings(
   db: Database,
-  accessId: string,
-  scope: CarScope,
-  shouldCancel: (booking: TimeSlot) => boolean = () => true
+  access: Access,
+  now: Date
+): Promise<BookingRow[]> {
+  const bookings = await selectUpcomingBookings(db, access.carId, now);
+  return bookings.filter(({ accessId }) => accessId === access.id);
+}
+
+/** Shortens each booking to its part inside the access's window, and cancels one that has none. */
+async function clampBookingsToValidity(
+  db: Database,
+  access: Access,
+  scope: CarScope
 ): Promise<void> {
-  const bookings = await selectUpcomingBookings(db, scope.carId, scope.now);
-  for (const booking of bookings) {
-    if (booking.accessId === accessId && shouldCancel(booking)) {
+  for (const booking of await listUnfinishedBookings(db, access, scope.now)) {
+    const slot = clampSlotToValidity(booking, access);
+    if (slot) {
+      await moveBooking(db, booking, slot, scope);
+    } else {
       await cancelBooking(db, booking, scope);
     }
   }
-}
-
-function isOutsideValidity(
-  { startAt, endAt }: TimeSlot,
-  { validFrom, validTo }: Access
-): boolean {
-  // ISO 8601 times in UTC sort as text.
-  return (
-    (validFrom !== null && endAt <= validFrom) ||
-    (validTo !== null && startAt >= validTo)
-  );
 }
 
 function isAccessCurrent({ state }: Access): boolean {
@@ -125,9 +129,7 @@ export function updateAccess(
       const rental = await getBookingRow(db, access.rental.id);
       await moveBooking(db, rental, rentalSlot, scope);
     } else {
-      await cancelUpcomingBookings(db, accessId, scope, booking =>
-        isOutsideValidity(booking, access)
-      );
+      await clampBookingsToValidity(db, access, scope);
     }
     await recordAccessChange(db, 'accessUpdated', access, scope);
     return getAccessDetails(db, accessId, now);
@@ -144,7 +146,9 @@ export async function revokeAccess(
     : 'accessRevoked'
 ): Promise<void> {
   await markAccessRevoked(db, access.id);
-  await cancelUpcomingBookings(db, access.id, scope);
+  for (const booking of await listUnfinishedBookings(db, access, scope.now)) {
+    await cancelBooking(db, booking, scope);
+  }
   await recordAccessChange(db, changeType, access, scope);
 }
 

@@ -17,6 +17,18 @@ export function getRentalSlot({
     : null;
 }
 
+/** Returns the part of `slot` that lies inside the window, or null if none does. */
+export function clampSlotToValidity(
+  slot: TimeSlot,
+  { validFrom, validTo }: Validity
+): TimeSlot | null {
+  // ISO 8601 times in UTC sort as text.
+  const startAt =
+    validFrom && validFrom > slot.startAt ? validFrom : slot.startAt;
+  const endAt = validTo && validTo < slot.endAt ? validTo : slot.endAt;
+  return startAt < endAt ? { startAt, endAt } : null;
+}
+
 /** Checks the window of a new or edited access. An overlap is reported before an end in the past. */
 export async function assertValidityAllowed(
   db: Database,

@@ -16,6 +16,7 @@ import {
 import {
   createTestBooking,
   createTestInvite,
+  getTestSlot,
   listItems,
   requestBooking,
   runSharingJobsAt,
@@ -98,6 +99,28 @@ describe('PATCH /access/:id', () => {
       await listItems(owner, '/bookings', { carId: car.id })
     ).toMatchObject([{ state: 'confirmed' }, { state: 'cancelled' }]);
   });
+
+  it.each([
+    ['validFrom', '15:00', '18:00'],
+    ['validTo', '13:00', '15:00'],
+  ])(
+    'shortens a booking that crosses the new %s',
+    async (field, expectedStart, expectedEnd) => {
+      const { owner, car, driver } = await setUpDriver();
+      await createTestBooking(driver, car, '13:00', '18:00');
+
+      await owner.api
+        .patch(`/access/${driver.accessId}`)
+        .send({ [field]: getTestTime('15:00') })
+        .expect(200);
+
+      expect(
+        await listItems(owner, '/bookings', { carId: car.id })
+      ).toMatchObject([
+        { state: 'confirmed', ...getTestSlot(expectedStart, expectedEnd) },
+      ]);
+    }
+  );
 
   it('refuses a driver who edits their own access', async () => {
     const { driver } = await setUpDriver({ permissions: [] });
