@@ -1,6 +1,6 @@
-import { getRentalEndWarning } from '@fobless/shared';
+import { getRentalEndWarning, isAccessEffective } from '@fobless/shared';
 import type { Database } from '../../db/query';
-import { getAccessDetails } from '../access/readAccesses';
+import { findAccess } from '../access/accessControl';
 import { publishSharingChange } from '../access/sharingSignals';
 import { notifyBookingEndsSoon, notifyRentalEndWarning } from './notifications';
 import { selectActualEndTime, updateRentalReadings } from './queries';
@@ -33,13 +33,17 @@ async function sendReminder(
   booking: BookingRow,
   now: Date
 ): Promise<void> {
-  const { userId, requiresBooking } = await getAccessDetails(
-    db,
-    booking.accessId,
-    now
-  );
-  const needsReminder = booking.isRental || requiresBooking;
-  if (userId && needsReminder && now < new Date(booking.endAt)) {
+  const { userId, carId, isRental } = booking;
+  const endTime = new Date(booking.endAt);
+  if (!userId || endTime <= now) {
+    return;
+  }
+  const accessAtEnd = await findAccess(db, { userId, carId, now: endTime });
+  if (
+    accessAtEnd &&
+    (isRental || accessAtEnd.requiresBooking) &&
+    !isAccessEffective(accessAtEnd)
+  ) {
     await notifyBookingEndsSoon(db, booking, userId, now);
   }
 }

@@ -22,12 +22,7 @@ import { createBookingView } from './bookingView';
 import type { BookingRow } from './queries';
 import { getBookingRow, requireBookingAccess } from './readBookings';
 import { assertSlotBookable } from './slotChecks';
-import {
-  approveBooking,
-  cancelBooking,
-  moveBooking,
-  saveBooking,
-} from './transitions';
+import { approveBooking, cancelBooking, moveBooking } from './transitions';
 
 interface BookingUpdate {
   booking: BookingRow;
@@ -60,15 +55,15 @@ function handleCancel(
 }
 
 async function handleEnd(db: Database, update: BookingUpdate): Promise<void> {
-  const { now } = update.scope;
-  const booking = { ...update.booking, endAt: now.toISOString() };
+  const { booking, scope } = update;
+  const slot = { startAt: booking.startAt, endAt: scope.now.toISOString() };
   // A booking without duration cannot be stored.
-  if (booking.endAt === booking.startAt) {
+  if (slot.endAt === slot.startAt) {
     return handleCancel(db, update);
   }
-  await saveBooking(db, booking, now);
+  await moveBooking(db, booking, slot, scope);
   if (booking.isRental) {
-    await updateRenterValidity(db, update, booking, 'rentalEnded');
+    await updateRenterValidity(db, update, slot, 'rentalEnded');
   }
 }
 

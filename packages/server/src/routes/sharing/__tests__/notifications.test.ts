@@ -171,6 +171,19 @@ describe('reminders', () => {
     }
   );
 
+  it("are not sent when the driver's next booking starts at the end", async () => {
+    const { owner, car } = await pairPragueCar();
+    const driver = await createTestDriver(car, { requiresBooking: true });
+    const fields = { userId: driver.id };
+    await createTestBooking(owner, car, '14:00', '16:00', fields);
+    await createTestBooking(owner, car, '16:00', '18:00', fields);
+    const phone = await registerTestPhone(driver);
+
+    await runSharingJobsAt('15:45');
+
+    expect(await listPushTitles(phone, car)).toEqual([]);
+  });
+
   it('move with an extension', async () => {
     const { owner, car } = await pairPragueCar();
     const renter = await createTestRenter(owner, car, '14:00', '16:00');
@@ -204,6 +217,18 @@ describe('the end of a rental', () => {
     await runSharingJobsAt('16:00');
 
     expect(await listPushTitles(phone, car)).toEqual(titles);
+  });
+
+  it('is pushed to the renter if the owner ends it early', async () => {
+    const { owner, car } = await pairPragueCar();
+    const renter = await createTestRenter(owner, car, '11:00', '16:00');
+    const phone = await registerTestPhone(renter);
+
+    await requestBookingUpdate(owner, renter.bookingId, { state: 'finished' });
+
+    expect(await listPushTitles(phone, car)).toEqual([
+      'Octavia: Booking changed',
+    ]);
   });
 });
 
