@@ -1,3 +1,4 @@
+import { DAY_MS } from '@fobless/shared';
 import { describe, expect, it } from 'vitest';
 import {
   connectTestEvents,
@@ -11,6 +12,7 @@ import {
   server,
   setUpTestServer,
 } from '../../__tests__/support';
+import { purgeExpiredSessions } from '../../services/accounts/sessions';
 
 setUpTestServer();
 
@@ -36,6 +38,15 @@ describe('/events', () => {
     const events = await connectTestEvents(user);
 
     await user.api.post('/auth/logout');
+
+    expect(await events.waitForClose()).toBe(4401);
+  });
+
+  it('closes when the session is purged after 90 days without use', async () => {
+    const events = await connectTestEvents(await createTestUser());
+    server.clock.advanceBy(90 * DAY_MS);
+
+    await purgeExpiredSessions(server.context);
 
     expect(await events.waitForClose()).toBe(4401);
   });

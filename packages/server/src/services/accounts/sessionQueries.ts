@@ -124,11 +124,13 @@ export async function deleteOtherSessions(
   );
 }
 
-export async function deleteUnusedSessions(
+export function deleteUnusedSessions(
   db: Database,
   usedAfter: Date
-): Promise<void> {
-  await queryRows(db, 'DELETE FROM sessions WHERE last_used_at <= $1', [
-    usedAfter,
-  ]);
+): Promise<{ userId: string }[]> {
+  return queryRows(
+    db,
+    'DELETE FROM sessions WHERE last_used_at <= $1 RETURNING user_id AS "userId"',
+    [usedAfter]
+  );
 }

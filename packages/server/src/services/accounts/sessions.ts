@@ -132,7 +132,12 @@ export async function endOtherSessions(
 }
 
 export function purgeExpiredSessions({ pool, clock }: Context): Promise<void> {
-  return deleteUnusedSessions(pool, getIdleCutoff(clock.now()));
+  return runInTransaction(pool, async db => {
+    const sessions = await deleteUnusedSessions(db, getIdleCutoff(clock.now()));
+    for (const { userId } of sessions) {
+      await publishSessionChange(db, userId);
+    }
+  });
 }
 
 export function assertFullSession(session: ActiveSession): void {
