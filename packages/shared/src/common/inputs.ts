@@ -44,8 +44,14 @@ export const timestampInputSchema = z
   }, reportAs('outOfRange'))
   .transform(text => new Date(text).toISOString());
 
+/** Pasted text often has direction marks, zero-width spaces or soft hyphens. */
+function removeInvisibleCharacters(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
 export const emailSchema = z
   .string()
+  .overwrite(removeInvisibleCharacters)
   .trim()
   .toLowerCase()
   .min(1)
@@ -72,7 +78,9 @@ export function createMultilineTextSchema(maxLength: number): z.ZodString {
 
 /** Returns a serial, code or plate in upper case, without spaces and dashes. */
 export function normalizeCode(text: string): string {
-  return text.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase();
+  return removeInvisibleCharacters(text)
+    .replace(/[\s\p{Pd}]/gu, '')
+    .toUpperCase();
 }
 
 /** A serial or code in any letter case, with or without spaces and dashes. */
@@ -86,7 +94,9 @@ export const typedCodeSchema = createTextSchema(MAX_TYPED_CODE_LENGTH)
  * Returns null for blank text and NaN for anything else that is not a number.
  */
 function parseTypedNumber(text: string): number | null {
-  const digits = text.trim().replace(/\s(?=\d{3}(\D|$))/g, '');
+  const digits = removeInvisibleCharacters(text)
+    .trim()
+    .replace(/\s(?=\d{3}(\D|$))/g, '');
   if (digits === '') {
     return null;
   }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   createTextSchema,
   createTypedNumberSchema,
+  emailSchema,
   timestampInputSchema,
   typedCodeSchema,
   validateInput,
@@ -20,6 +21,7 @@ describe('typed numbers', () => {
     [' 1,659 ', 1.659],
     ['12 500,5', 12_500.5],
     ['50,', 50],
+    ['\u200E1,65', 1.65],
     ['', null],
   ])('reads %j as %j', (text, expected) => {
     expect(schema.parse(text)).toBe(expected);
@@ -44,6 +46,16 @@ describe('typed codes', () => {
     '\u200BK7QD\u00A092MX',
   ])('normalizes %j', text => {
     expect(typedCodeSchema.parse(text)).toBe('K7QD92MX');
+  });
+});
+
+describe('email addresses', () => {
+  it.each([
+    '\u202Aanna@example.com\u202C',
+    'anna@example.com \u200B',
+    'anna@exam\u00ADple.com',
+  ])('removes the invisible characters of %j', text => {
+    expect(emailSchema.parse(text)).toBe('anna@example.com');
   });
 });
 
