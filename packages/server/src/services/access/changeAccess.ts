@@ -123,7 +123,7 @@ export function updateAccess(
     const access = { ...previousAccess, ...changes };
     await assertValidityAllowed(db, ownerAccess, access, now);
 
-    await updateAccessTerms(db, access, now);
+    const storedAccess = await updateAccessTerms(db, access, now);
     const rentalSlot = getRentalSlot(access);
     if (access.rental && rentalSlot) {
       const rental = await getBookingRow(db, access.rental.id);
@@ -131,7 +131,7 @@ export function updateAccess(
     } else {
       await clampBookingsToValidity(db, access, scope);
     }
-    await recordAccessChange(db, 'accessUpdated', access, scope);
+    await recordAccessChange(db, 'accessUpdated', storedAccess, scope);
     return getAccessDetails(db, accessId, now);
   });
 }

@@ -103,17 +103,18 @@ export function insertInvite(
 }
 
 /** A `validTo` that has already passed needs no expiry entry beside that of the change. */
-export async function updateAccessTerms(
+export function updateAccessTerms(
   db: Database,
   access: Access,
   now: Date
-): Promise<void> {
-  await queryRows(
+): Promise<Access> {
+  return queryRow(
     db,
     `UPDATE accesses
      SET permissions = $2, valid_from = $3, valid_to = $4, requires_booking = $5 AND role = 'driver',
          is_expiry_recorded = coalesce($4::timestamptz <= $6, false)
-     WHERE id = $1`,
+     WHERE id = $1
+     RETURNING ${ACCESS_COLUMNS}`,
     [
       access.id,
       access.permissions,

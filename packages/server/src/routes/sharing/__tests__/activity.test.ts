@@ -89,6 +89,22 @@ describe('GET /cars/:id/activity', () => {
     ]);
   });
 
+  it('logs the stored terms, in which a renter never requires a booking', async () => {
+    const { owner, car } = await pairTestCar();
+    const { accessId } = await createTestRenter(owner, car, '14:00', '16:00');
+    server.clock.advanceBy(SECOND_MS);
+
+    await owner.api
+      .patch(`/access/${accessId}`)
+      .send({ requiresBooking: true });
+
+    const [entry] = await listItems(owner, `/cars/${car.id}/activity`);
+    expect(entry).toMatchObject({
+      type: 'accessUpdated',
+      terms: { requiresBooking: false },
+    });
+  });
+
   it('logs each change of a transfer offer, and no repeat of one', async () => {
     const { owner, car } = await pairTestCar();
     const driver = await createTestDriver(car);
