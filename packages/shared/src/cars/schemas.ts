@@ -6,7 +6,6 @@ import { carStatusSchema } from './status';
 
 export const FUEL_TYPES = ['petrol', 'diesel', 'hybrid', 'lpg'] as const;
 export const fuelTypeSchema = z.enum(FUEL_TYPES);
-export type FuelType = z.infer<typeof fuelTypeSchema>;
 
 export const CAR_COLORS = [
   'white',

@@ -29,7 +29,7 @@ const DEFAULT_DETAILS = {
 function isTimeZoneName(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
-    // An offset such as +01:00 has the opposite sign in PostgreSQL.
+    // Intl also accepts an offset such as +01:00, which ignores daylight saving time.
     return /^[a-z]/i.test(timeZone);
   } catch {
     return false;
