@@ -1,10 +1,16 @@
+import { HOUR_MS } from '@fobless/shared';
 import { describe, expect, it } from 'vitest';
 import {
   createTestDriver,
   getError,
   getTestTime,
+  server,
   setUpTestServer,
 } from '../../__tests__/support';
+import {
+  createTestBooking,
+  requestBookingUpdate,
+} from '../../__tests__/support/sharing';
 import {
   createTestRecords,
   driveTestTrip,
@@ -115,6 +121,43 @@ describe('trip visibility', () => {
     expect(await listTestTrips(driver, car)).toMatchObject([
       { canClaim: true, canEdit: false },
     ]);
+  });
+
+  it('hides an Unknown trip from a driver who books its time afterwards', async () => {
+    const { car, driver } = await createSharedTrip({ permissions: [] });
+
+    await createTestBooking(driver, car, '09:30', '13:00');
+
+    expect(await listTestTrips(driver, car)).toEqual([]);
+  });
+
+  it('hides an Unknown trip from a driver who moves a booking back over it', async () => {
+    const { car, driver } = await createSharedTrip({ permissions: [] });
+    const booking = await createTestBooking(driver, car, '16:00', '17:00');
+    server.clock.advanceBy(3 * HOUR_MS);
+    await driveTestTrip(car, { startAt: getTestTime('13:00'), startKm: 1100 });
+
+    await requestBookingUpdate(driver, booking.id, {
+      startAt: getTestTime('09:30'),
+    }).expect(200);
+
+    expect(await listTestTrips(driver, car)).toEqual([]);
+  });
+
+  it('keeps showing the Unknown trip of a running booking that is moved', async () => {
+    const { car, driver } = await createSharedTrip({ permissions: [] });
+    const booking = await createTestBooking(driver, car, '12:30', '17:00');
+    server.clock.advanceBy(3 * HOUR_MS);
+    const tripId = await driveTestTrip(car, {
+      startAt: getTestTime('13:00'),
+      startKm: 1100,
+    });
+
+    await requestBookingUpdate(driver, booking.id, {
+      startAt: getTestTime('09:30'),
+    }).expect(200);
+
+    expect(await listTripIds(driver, car)).toEqual([tripId]);
   });
 
   it('hides the trip in progress from a driver without viewStats', async () => {

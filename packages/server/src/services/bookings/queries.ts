@@ -111,8 +111,8 @@ export async function insertBooking(
 ): Promise<string> {
   const { id } = await queryRow<{ id: string }>(
     db,
-    `INSERT INTO bookings (car_id, access_id, start_at, end_at, state, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO bookings (car_id, access_id, start_at, end_at, state, created_at, held_from)
+     VALUES ($1, $2, $3, $4, $5, $6, greatest($3::timestamptz, $6::timestamptz))
      RETURNING id`,
     [
       booking.carId,
@@ -126,7 +126,7 @@ export async function insertBooking(
   return id;
 }
 
-/** Stores the state and the times. An end that moves loses its reading. */
+/** Stores the state and the times. An end that moves loses its reading, and `held_from` gains no past time. */
 export async function updateBookingRow(
   db: Database,
   booking: BookingRow,
@@ -136,6 +136,7 @@ export async function updateBookingRow(
     db,
     `UPDATE bookings
      SET state = $2, start_at = $3, end_at = $4,
+         held_from = greatest($3, least(coalesce(held_from, start_at), $5)),
          cancelled_at = CASE WHEN $2 = 'cancelled' THEN $5::timestamptz END,
          start_reading = CASE WHEN start_at = $3 THEN start_reading END,
          end_reading = CASE WHEN end_at = $4 THEN end_reading END

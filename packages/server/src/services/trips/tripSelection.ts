@@ -20,12 +20,13 @@ export interface TripSelection extends Pick<
   period: Period;
 }
 
-/** The user whose confirmed booking covers the start of a row of `trips`. */
+/** The user whose confirmed booking held the car at the start of a row of `trips`. */
 export const BOOKING_HOLDER_ID = `
   (SELECT accesses.user_id
    FROM bookings JOIN accesses ON accesses.id = bookings.access_id
    WHERE bookings.car_id = trips.car_id AND bookings.state = 'confirmed'
-     AND tstzrange(bookings.start_at, bookings.end_at) @> trips.start_at)`;
+     AND tstzrange(bookings.start_at, bookings.end_at) @> trips.start_at
+     AND trips.start_at >= coalesce(bookings.held_from, bookings.start_at))`;
 
 // In both fragments, $1 to $6 are the result of getSelectionValues.
 export const IS_VISIBLE_MATCH = `
