@@ -1,4 +1,4 @@
-import { getCommandRefusal, START_PERMIT_DURATION_MS } from '@fobless/shared';
+import { getCommandRefusal } from '@fobless/shared';
 import type { Car, CommandRefusal, CommandType } from '@fobless/shared';
 import { shallowEqual } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
@@ -76,16 +76,4 @@ export function useCommandSheetState(): CommandSheetState {
 
 export function useCommandRuns(): CommandRun[] {
   return Object.values(useAppSelector(state => state.commands.runsById));
-}
-
-/** Returns when the unused start permit from this phone ends, or null if there is none at `now`. */
-export function usePermitEndTime(carId: string, now: Date): Date | null {
-  const permitTime = useAppSelector(
-    state => state.commands.permitTimesByCarId[carId]
-  );
-  if (permitTime === undefined) {
-    return null;
-  }
-  const endTime = new Date(Date.parse(permitTime) + START_PERMIT_DURATION_MS);
-  return endTime > now ? endTime : null;
 }

@@ -1,12 +1,11 @@
 // The commands that the user started on this phone, and what the command sheet shows.
 import { getRequestError, isFinalCommandState } from '@fobless/shared';
-import type { Car, CarStatus, Command, CommandState } from '@fobless/shared';
+import type { Car, Command, CommandState } from '@fobless/shared';
 import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { isInconclusive } from '../helpers/commandRun';
 import type { CommandRun, ConfirmedCommandType } from '../helpers/commandRun';
 import { carsApi } from './carsApi';
-import { isStatusAction } from './carsSlice';
 
 export interface CommandConfirmation {
   car: Car;
@@ -21,20 +20,17 @@ interface CommandsState {
   /** Kept after closing, so that the sheet does not go blank while it slides away. */
   sheetContent: CommandSheetContent | null;
   isSheetOpen: boolean;
-  /** When each car confirmed a start permit that it has not used yet. No unit reports this. */
-  permitTimesByCarId: Record<string, string | undefined>;
 }
 
 const initialState: CommandsState = {
   runsById: {},
   sheetContent: null,
   isSheetOpen: false,
-  permitTimesByCarId: {},
 };
 
 const UNFINISHED_STATES: CommandState[] = ['queued', 'sent', 'acked'];
 
-const { createCommand, getCommand, listCars } = carsApi.endpoints;
+const { createCommand, getCommand } = carsApi.endpoints;
 
 export const commandReceived = createAction<Command>('commands/received');
 
@@ -45,15 +41,6 @@ function isLaterState(state: CommandState, knownState: CommandState): boolean {
     (isFinalCommandState(state) ||
       UNFINISHED_STATES.indexOf(state) > UNFINISHED_STATES.indexOf(knownState))
   );
-}
-
-function removeEndedPermit(
-  state: CommandsState,
-  status: CarStatus | null
-): void {
-  if (status?.engineOn || status?.immobilized) {
-    state.permitTimesByCarId[status.carId] = undefined;
-  }
 }
 
 export const commandsSlice = createSlice({
@@ -108,17 +95,8 @@ export const commandsSlice = createSlice({
           ) {
             run.command = command;
             run.requestError = null;
-            if (command.type === 'startPermit' && command.state === 'done') {
-              state.permitTimesByCarId[command.carId] = command.updatedAt;
-            }
           }
         }
-      )
-      .addMatcher(isStatusAction, (state, { payload: status }) =>
-        removeEndedPermit(state, status)
-      )
-      .addMatcher(listCars.matchFulfilled, (state, { payload: cars }) =>
-        cars.forEach(car => removeEndedPermit(state, car.status))
       ),
 });
 

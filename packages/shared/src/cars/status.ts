@@ -41,6 +41,8 @@ export const carStatusSchema = z.object({
   fuelPct: readingSchema,
   odometerKm: readingSchema,
   immobilized: flagSchema,
+  /** When the latest start permit ends or ended. Null once it is used, and while the car is immobilized. */
+  startPermitEndsAt: timestampSchema.nullable(),
   /** Whether a driver's phone connected for the current or latest engine run. */
   isDriverRecognised: z.boolean(),
   /** That driver, for users who may see the trip. */

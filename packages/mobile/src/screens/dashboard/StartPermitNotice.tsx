@@ -5,7 +5,6 @@ import { Banner } from '../../components/Banner';
 import { Footnote } from '../../components/Footnote';
 import { useFormat } from '../../context/FormatContext';
 import { COMMAND_ICONS } from '../../helpers/commandIcons';
-import { usePermitEndTime } from '../../hooks/useCommands';
 
 interface StartPermitNoticeProps {
   car: Car;
@@ -19,9 +18,9 @@ export function StartPermitNotice({
 }: StartPermitNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  const endTime = usePermitEndTime(car.id, now);
+  const endTime = car.status?.startPermitEndsAt;
 
-  if (endTime) {
+  if (endTime && new Date(endTime) > now) {
     return (
       <Banner
         icon={COMMAND_ICONS.startPermit}

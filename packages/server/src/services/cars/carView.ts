@@ -3,6 +3,7 @@ import {
   canViewLocation,
   getHistoryStartTime,
   isAccessEffective,
+  START_PERMIT_DURATION_MS,
 } from '@fobless/shared';
 import type { Car, CarStatus, EvaluatedAccess } from '@fobless/shared';
 import type { CarRow } from './queries';
@@ -19,6 +20,24 @@ function getVisibleDriver(
     driver?.id === access.userId ||
     (isInHistory && access.permissions.includes('viewStats'));
   return isVisible ? driver : null;
+}
+
+function getEngineChangeTime({ snapshot }: CarRow): string | null {
+  return (
+    snapshot?.engineRun?.stoppedAt ?? snapshot?.engineRun?.startedAt ?? null
+  );
+}
+
+function getStartPermitEndTime(car: CarRow): string | null {
+  const { snapshot, startPermitGrantedAt: grantedAt } = car;
+  if (grantedAt === null || snapshot?.status.immobilized) {
+    return null;
+  }
+  const isUsed =
+    snapshot?.status.engineOn || (getEngineChangeTime(car) ?? '') > grantedAt;
+  return isUsed
+    ? null
+    : new Date(Date.parse(grantedAt) + START_PERMIT_DURATION_MS).toISOString();
 }
 
 export function createStatusView(
@@ -50,13 +69,13 @@ export function createStatusView(
     lightsOn: status.lightsOn ?? null,
     hazardsOn: status.hazardsOn ?? null,
     engineOn: status.engineOn ?? null,
-    engineChangedAt:
-      snapshot?.engineRun?.stoppedAt ?? snapshot?.engineRun?.startedAt ?? null,
+    engineChangedAt: getEngineChangeTime(car),
     climateOn: status.climateOn ?? null,
     batteryV: status.batteryV ?? null,
     fuelPct: status.fuelPct ?? null,
     odometerKm: snapshot?.odometer?.accepted.value ?? null,
     immobilized: status.immobilized ?? null,
+    startPermitEndsAt: getStartPermitEndTime(car),
     isDriverRecognised: car.driver !== null,
     driver: getVisibleDriver(car, access),
     updatedAt: snapshot?.recordedAt ?? null,
@@ -64,7 +83,7 @@ export function createStatusView(
 }
 
 export function createCarView(car: CarRow, access: EvaluatedAccess): Car {
-  const { snapshot, driver, ...details } = car;
+  const { snapshot, driver, startPermitGrantedAt, ...details } = car;
   const status = isAccessEffective(access)
     ? createStatusView(car, access)
     : null;

@@ -10,6 +10,7 @@ export interface CarRow extends Omit<Car, 'access' | 'status'> {
   snapshot: StatusSnapshot | null;
   /** Whose phone connected first for the snapshot's engine run. */
   driver: CarStatus['driver'];
+  startPermitGrantedAt: string | null;
 }
 
 const DETAIL_COLUMNS = `
@@ -44,6 +45,7 @@ const SELECT_CARS = `
          cars.fuel_economy_ref_id AS "fuelEconomyRefId",
          cars.currency, cars.time_zone AS "timeZone",
          cars.is_start_permit_required AS "isStartPermitRequired",
+         cars.start_permit_granted_at AS "startPermitGrantedAt",
          cars.is_immobilize_pending AS "isImmobilizePending",
          cars.created_at AS "createdAt",
          json_build_object('displayName', owner.display_name, 'email', owner.email) AS owner,
@@ -112,6 +114,18 @@ export async function updateCarDetails(
     db,
     `UPDATE cars SET (${DETAIL_COLUMNS}) = (${DETAIL_PARAMETERS}) WHERE id = $14`,
     [...getDetailValues(details), carId]
+  );
+}
+
+export async function updateStartPermitTime(
+  db: Database,
+  carId: string,
+  grantedAt: string
+): Promise<void> {
+  await queryRows(
+    db,
+    'UPDATE cars SET start_permit_granted_at = $2 WHERE id = $1',
+    [carId, grantedAt]
   );
 }
 

@@ -17,6 +17,7 @@ import {
 } from './queries';
 import type { CommandRow, UnitCommandIds } from './queries';
 import { queueResultPushIfRequested } from './resultPush';
+import { trackStartPermit } from './startPermit';
 
 /** Runs an update to a final state, and its consequences, in a transaction. */
 function finishCommands(
@@ -27,6 +28,7 @@ function finishCommands(
     const commands = await updateCommands(db, clock.now());
     for (const command of commands) {
       await trackImmobilizeResult(db, command);
+      await trackStartPermit(db, command);
       await queueResultPushIfRequested(db, command);
     }
     return commands;
