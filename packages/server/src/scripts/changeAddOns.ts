@@ -1,7 +1,8 @@
 // `npm run unit:add-ons`: activates and deactivates a unit's add-ons.
 import { z } from 'zod';
 import { runInTransaction } from '../db/query';
-import { changeAddOns, getLockedUnit } from '../services/addOns/changeAddOns';
+import { changeAddOns } from '../services/addOns/changeAddOns';
+import { getLockedUnit } from '../services/units/lockedUnit';
 import { defineScript } from './defineScript';
 import { addOnListOptionSchema } from './options';
 

@@ -1,7 +1,7 @@
 // `npm run unit:replace-secret`: gives a unit a new activation code or key.
 import { z } from 'zod';
 import { runInTransaction } from '../db/query';
-import { getLockedUnit } from '../services/addOns/changeAddOns';
+import { getLockedUnit } from '../services/units/lockedUnit';
 import {
   replaceActivationCode,
   replaceUnitKey,

@@ -1,25 +1,14 @@
-import { ADD_ONS, getAddOnState, normalizeCode } from '@fobless/shared';
+import { ADD_ONS, getAddOnState } from '@fobless/shared';
 import type { AddOn } from '@fobless/shared';
 import type { Database } from '../../db/query';
 import { publishSignals } from '../../db/signals';
-import { ApiError, createNotFoundError } from '../../helpers/ApiError';
-import { lockUnit, updateAddOns } from './queries';
-import type { LockedUnit } from './queries';
+import { ApiError } from '../../helpers/ApiError';
+import type { LockedUnit } from '../units/queries';
+import { updateAddOns } from './queries';
 
 interface AddOnChanges {
   activate: AddOn[];
   deactivate: AddOn[];
-}
-
-export async function getLockedUnit(
-  db: Database,
-  serial: string
-): Promise<LockedUnit> {
-  const unit = await lockUnit(db, normalizeCode(serial));
-  if (!unit) {
-    throw createNotFoundError('Unit', serial);
-  }
-  return unit;
 }
 
 function assertAddOnSupported(unit: LockedUnit, addOn: AddOn): void {

@@ -1,30 +1,7 @@
-import type { AddOn, UnitCapabilities } from '@fobless/shared';
-import { queryOptionalRow, queryRow, queryRows } from '../../db/query';
+import type { AddOn } from '@fobless/shared';
+import { queryRow, queryRows } from '../../db/query';
 import type { Database } from '../../db/query';
 import type { VerifiedPurchase } from './receiptVerifier';
-
-export interface LockedUnit extends UnitCapabilities {
-  id: string;
-  serial: string;
-  /** Null while the unit is unpaired. */
-  carId: string | null;
-}
-
-/** Serializes the changes of one unit's add-ons, until `db` commits. */
-export function lockUnit(
-  db: Database,
-  normalizedSerial: string
-): Promise<LockedUnit | null> {
-  return queryOptionalRow(
-    db,
-    `SELECT id, serial, tier, add_ons AS "addOns", supported_commands AS "supportedCommands",
-            (SELECT id FROM cars WHERE unit_id = units.id) AS "carId"
-     FROM units
-     WHERE normalized_serial = $1
-     FOR NO KEY UPDATE`,
-    [normalizedSerial]
-  );
-}
 
 export async function updateAddOns(
   db: Database,

@@ -8,7 +8,8 @@ import { requireOwnerAccess } from '../access/accessControl';
 import type { CarScope } from '../access/accessControl';
 import { getCar, getCarRow } from '../cars/readCars';
 import type { RateLimit } from '../rateLimiter';
-import { changeAddOns, getLockedUnit } from './changeAddOns';
+import { getLockedUnit } from '../units/lockedUnit';
+import { changeAddOns } from './changeAddOns';
 import { insertPurchase, selectPurchaseUnitId } from './queries';
 import type { VerifiedPurchase } from './receiptVerifier';
 

@@ -102,3 +102,26 @@ export function selectWebSocketUnitKeys(
     [normalizedSerials]
   );
 }
+
+export interface LockedUnit extends UnitCapabilities {
+  id: string;
+  serial: string;
+  /** Null while the unit is unpaired. */
+  carId: string | null;
+}
+
+/** Serializes the changes of one unit, until `db` commits. */
+export function lockUnit(
+  db: Database,
+  normalizedSerial: string
+): Promise<LockedUnit | null> {
+  return queryOptionalRow(
+    db,
+    `SELECT id, serial, tier, add_ons AS "addOns", supported_commands AS "supportedCommands",
+            (SELECT id FROM cars WHERE unit_id = units.id) AS "carId"
+     FROM units
+     WHERE normalized_serial = $1
+     FOR NO KEY UPDATE`,
+    [normalizedSerial]
+  );
+}

@@ -3,10 +3,10 @@ import type { Database } from '../../db/query';
 import { publishSignals } from '../../db/signals';
 import { ApiError } from '../../helpers/ApiError';
 import { generateToken, hashSecret } from '../../helpers/secrets';
-import type { LockedUnit } from '../addOns/queries';
 import { generateActivationCode } from './activation';
 import { createPresenceSignals } from './presence';
 import { updateActivationCode, updateUnitKey } from './queries';
+import type { LockedUnit } from './queries';
 
 export async function replaceActivationCode(
   db: Database,
