@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { runInTransaction } from '../../db/query';
 import { queryTestDatabase, server } from './testServer';
 
-async function hasBlockedStatement() {
+export async function hasBlockedStatement() {
   const statements = await queryTestDatabase(
     `SELECT FROM pg_stat_activity
      WHERE datname = current_database() AND wait_event_type = 'Lock'`

@@ -1,6 +1,5 @@
 import { COMMAND_TIMEOUT_MS } from '@fobless/shared';
 import { describe, expect, it } from 'vitest';
-import { waitForRow } from '../../__tests__/faults/support';
 import {
   connectTestUnit,
   createTestCommand,
@@ -11,6 +10,7 @@ import {
   setUpTestServer,
   waitForCommandState,
 } from '../../__tests__/support';
+import { hasBlockedStatement } from '../../__tests__/support/races';
 import { runInTransaction } from '../../db/query';
 import { lockCar } from '../../services/cars/queries';
 import { expireCommands } from '../../services/commands/lifecycle';
@@ -43,12 +43,6 @@ async function countImmobilizeCommands(car) {
     [car.id]
   );
   return rows.length;
-}
-
-function waitForBlockedStatement() {
-  return waitForRow(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
-  );
 }
 
 describe('pending immobilize', () => {
@@ -126,7 +120,7 @@ describe('pending immobilize', () => {
     await runInTransaction(server.context.pool, async db => {
       await lockCar(db, car.id);
       release = createTestCommand(owner, car, 'release');
-      await waitForBlockedStatement();
+      await expect.poll(hasBlockedStatement).toBe(true);
       await retryPendingImmobilize(db, [car.id], server.clock.now());
     });
     await release;
