@@ -115,7 +115,8 @@ export const accessApi = api.injectEndpoints({
         method: 'POST',
       }),
       responseSchema: carSchema,
-      invalidatesTags: SHARING_RESOURCE_TYPES,
+      // The car gets a new id, also as the user's default car.
+      invalidatesTags: [...SHARING_RESOURCE_TYPES, 'user'],
     }),
     declineTransfer: build.mutation<unknown, string>({
       query: carId => ({
