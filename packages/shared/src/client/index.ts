@@ -1,4 +1,4 @@
-// What the app and the portal share, and the server does not need.
+// What the app and the portal share. The server uses only `tripTotals`, for the XLSX logbook.
 export * from './addressBreaks';
 export * from './appearance';
 export * from './formatCache';

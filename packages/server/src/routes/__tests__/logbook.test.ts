@@ -47,12 +47,16 @@ async function downloadCsvRows(user, car, filter) {
   });
 }
 
-/** Returns the rows below the header, each as an object by column header. */
-async function downloadSheetRows(user, car, sheetName) {
+async function downloadSheet(user, car, sheetName) {
   const { body } = await downloadLogbook(user, car, { format: 'xlsx' });
   const workbook = await new ExcelJS.Workbook().xlsx.load(body);
-  const [headers, ...rows] = workbook
-    .getWorksheet(sheetName)
+  return workbook.getWorksheet(sheetName);
+}
+
+/** Returns the rows below the header, each as an object by column header. */
+async function downloadSheetRows(user, car, sheetName) {
+  const sheet = await downloadSheet(user, car, sheetName);
+  const [headers, ...rows] = sheet
     .getSheetValues()
     .slice(XLSX_HEADER_ROW_NUMBER);
   return rows
@@ -183,11 +187,26 @@ describe('the XLSX logbook', () => {
     expect(
       (await downloadSheetRows(owner, car, 'Kniha jízd'))[0]
     ).toMatchObject({
-      Datum: new Date('2027-01-08T11:00:00Z'),
+      Začátek: new Date('2027-01-08T11:00:00Z'),
       'Palivo (l)': 6.5,
       Odkud: '=1+1',
       Poznámka: 'Plzeň; "servis"',
     });
+  });
+
+  it.each([
+    ['Logbook', 'Date'],
+    ['Edits', 'Trip date'],
+  ])('has no time of day in the %s column %s', async (sheetName, header) => {
+    const { owner, car } = await createDescribedTrip(
+      'en',
+      { purpose: 'business' },
+      { startAt: '2026-12-31T23:30:00Z' }
+    );
+
+    const [row] = await downloadSheetRows(owner, car, sheetName);
+
+    expect(row[header]).toEqual(new Date('2027-01-01T00:00:00Z'));
   });
 
   it('totals the distance by purpose', async () => {
@@ -210,6 +229,27 @@ describe('the XLSX logbook', () => {
       ['Private', 0],
       ['No purpose', 40],
     ]);
+  });
+
+  it('totals no fuel or cost when no trip has any', async () => {
+    const { owner, car } = await pairPricedCar();
+    await driveTestTrip(car, { fuelLitres: null });
+
+    const [, totalRow] = await downloadSheetRows(owner, car, 'Logbook');
+
+    expect(totalRow).toEqual({ Destination: 'Total', 'Distance (km)': 100 });
+  });
+
+  it('names the driver in the subtitle without viewStats', async () => {
+    const { car } = await pairPricedCar();
+    const driver = await createEarlierDriver(car, {
+      displayName: 'Tomáš',
+      permissions: ['lock'],
+    });
+
+    const sheet = await downloadSheet(driver, car, 'Logbook');
+
+    expect(sheet.getCell('A2').text).toContain('Driver: Tomáš');
   });
 
   it('has a sheet of edits', async () => {

@@ -1,8 +1,17 @@
 // The logbook's columns, for both file formats.
-import { roundToDecimals, tripPurposeSchema } from '@fobless/shared';
+import {
+  isCostKnown,
+  isFuelKnown,
+  roundToDecimals,
+  tripPurposeSchema,
+} from '@fobless/shared';
 import type { TripEdit, TripTotals } from '@fobless/shared';
 import type { LogbookTexts } from '../../i18n/logbook';
-import { convertToLocalTime, TIME_PATTERN } from './localTime';
+import {
+  convertToLocalDate,
+  convertToLocalTime,
+  TIME_PATTERN,
+} from './localTime';
 import type { Logbook, LogbookEdit, NumberedTrip } from './Logbook';
 
 export type CellValue = string | number | Date | null;
@@ -18,8 +27,6 @@ export interface Column<Row> {
   getValue: (row: Row) => CellValue;
   getTotal?: (totals: TripTotals) => number | null;
 }
-
-type SummedField = 'distanceKm' | 'fuelLitres' | 'litresPer100Km' | 'cost';
 
 export function createTripColumns({
   car,
@@ -50,19 +57,6 @@ export function createTripColumns({
     };
   }
 
-  function createSummedColumn(
-    field: SummedField,
-    decimalCount: number
-  ): Column<NumberedTrip> {
-    return {
-      header: headers[field],
-      width: 12,
-      decimalCount,
-      getValue: trip => trip[field],
-      getTotal: totals => totals[field],
-    };
-  }
-
   return [
     {
       header: headers.number,
@@ -71,9 +65,10 @@ export function createTripColumns({
       getValue: trip => trip.number,
     },
     {
-      ...createTimeColumn(headers.date, 'startAt'),
+      header: headers.date,
       width: 12,
       timePattern: texts.notation.datePattern,
+      getValue: trip => convertToLocalDate(trip.startAt, car.timeZone),
     },
     createTimeColumn(headers.startTime, 'startAt'),
     createTimeColumn(headers.endTime, 'endAt'),
@@ -90,22 +85,38 @@ export function createTripColumns({
     },
     createOdometerColumn('startKm'),
     createOdometerColumn('endKm'),
-    createSummedColumn('distanceKm', 1),
-    createSummedColumn('fuelLitres', 2),
     {
-      ...createSummedColumn('litresPer100Km', 1),
-      width: 14,
-      getValue: ({ litresPer100Km }) =>
-        litresPer100Km === null ? null : roundToDecimals(litresPer100Km, 1),
+      header: headers.distanceKm,
+      width: 12,
+      decimalCount: 1,
+      getValue: trip => trip.distanceKm,
+      getTotal: totals => totals.distanceKm,
     },
     {
-      ...createSummedColumn('cost', 2),
+      header: headers.fuelLitres,
+      width: 12,
+      decimalCount: 2,
+      getValue: trip => trip.fuelLitres,
+      getTotal: totals => (isFuelKnown(totals) ? totals.fuelLitres : null),
+    },
+    {
+      header: headers.litresPer100Km,
+      width: 14,
+      decimalCount: 1,
+      getValue: ({ litresPer100Km }) =>
+        litresPer100Km === null ? null : roundToDecimals(litresPer100Km, 1),
+      getTotal: totals => totals.litresPer100Km,
+    },
+    {
       header: `${headers.cost} (${car.currency})`,
+      width: 12,
+      decimalCount: 2,
       // A cost in an earlier currency of the car is text, so that no sum includes it.
       getValue: ({ cost, currency }) =>
         cost === null || currency === car.currency
           ? cost
           : `${formatDecimal(cost, texts)} ${currency}`,
+      getTotal: totals => (isCostKnown(totals) ? totals.cost : null),
     },
     {
       header: headers.purpose,
@@ -150,7 +161,7 @@ export function createEditColumns({
       header: headers.tripDate,
       width: 14,
       timePattern: notation.datePattern,
-      getValue: edit => convertToLocalTime(edit.trip.startAt, car.timeZone),
+      getValue: edit => convertToLocalDate(edit.trip.startAt, car.timeZone),
     },
     {
       header: headers.editedAt,

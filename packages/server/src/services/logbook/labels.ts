@@ -2,6 +2,7 @@
 import type { TripDriver } from '@fobless/shared';
 import type { LogbookTexts } from '../../i18n/logbook';
 import { UNLIMITED_PERIOD } from '../trips/periods';
+import { canViewAllTrips } from '../trips/tripSelection';
 import type { TripSelection } from '../trips/tripSelection';
 import { convertToLocalTime, formatLocalTime, TIME_PATTERN } from './localTime';
 
@@ -27,7 +28,9 @@ export function createSubtitle(
   drivers: TripDriver[],
   now: Date
 ): string {
-  const { car, driverUserId, purpose } = selection;
+  const { car, access, purpose } = selection;
+  const driverUserId =
+    selection.driverUserId ?? (canViewAllTrips(access) ? null : access.userId);
   const { datePattern } = texts.notation;
   const days = formatPeriodDays(selection, datePattern);
   const period = days.some(Boolean)

@@ -13,6 +13,13 @@ export function convertToLocalTime(
   return new Date(date.getTime() + tzOffset(timeZone, date) * MINUTE_MS);
 }
 
+/** Like `convertToLocalTime`, but at 00:00, so that a formula can compare it with a date. */
+export function convertToLocalDate(time: string, timeZone: string): Date {
+  const localDate = convertToLocalTime(time, timeZone);
+  localDate.setUTCHours(0, 0, 0, 0);
+  return localDate;
+}
+
 /** Fills `yyyy`, `MM`, `dd` and `HH:mm`. date-fns would apply the server's own time zone. */
 export function formatLocalTime(localTime: Date, pattern: string): string {
   const isoText = localTime.toISOString();
