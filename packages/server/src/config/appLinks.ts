@@ -1,12 +1,6 @@
 // The builds of the phone app that may open this server's links.
 import { z } from 'zod';
-import { splitList } from './environment';
-
-function createListSchema(
-  itemSchema: z.ZodType<string, string>
-): z.ZodType<string[], string | undefined> {
-  return z.string().default('').transform(splitList).pipe(z.array(itemSchema));
-}
+import { createListSchema } from './environment';
 
 export const appLinksConfigSchema = z.object({
   IOS_APP_IDS: createListSchema(

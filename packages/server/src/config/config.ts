@@ -1,7 +1,12 @@
 // The server's environment variables. .env.example describes each one.
 import { z } from 'zod';
 import { appLinksConfigSchema } from './appLinks';
-import { isLoopbackUrl, parseEnvironment, portSchema } from './environment';
+import {
+  createListSchema,
+  isLoopbackUrl,
+  parseEnvironment,
+  portSchema,
+} from './environment';
 import type { Environment } from './environment';
 import { notificationsConfigSchema } from './notifications';
 import { teltonikaConfigSchema } from './teltonika';
@@ -16,6 +21,24 @@ function isOriginUrl(url: string): boolean {
   const { href, origin } = new URL(url);
   return href === `${origin}/`;
 }
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+/** The values of Express's `trust proxy` setting. */
+const trustProxySchema = z.union(
+  [
+    z.coerce.number().int().min(0),
+    z.stringbool(),
+    createListSchema(proxyAddressSchema),
+  ],
+  { error: 'expected a hop count, loopback or a list of IP addresses' }
+);
 
 const coreConfigSchema = z.object({
   ...databaseConfigSchema.shape,
@@ -40,10 +63,7 @@ const coreConfigSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   METRICS_PORT: portSchema.optional(),
-  // Express's `trust proxy`: a hop count, true or false, or a list of addresses.
-  TRUST_PROXY: z
-    .union([z.coerce.number().int().min(0), z.stringbool(), z.string()])
-    .default(false),
+  TRUST_PROXY: trustProxySchema.default(false),
   LOG_LEVEL: z
     .enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'])
     .default('info'),

@@ -8,7 +8,12 @@ export const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 /** Returns the process environment, completed from `.env` in the working directory. */
 export function loadEnvironment(): Environment {
-  dotenv.config({ quiet: true });
+  const error: NodeJS.ErrnoException | undefined = dotenv.config({
+    quiet: true,
+  }).error;
+  if (error && error.code !== 'ENOENT') {
+    throw new Error(`Cannot read .env: ${error.message}`);
+  }
   return process.env;
 }
 
@@ -40,4 +45,10 @@ export function isLoopbackUrl(url: string): boolean {
 export function splitList(text: string): string[] {
   const items = text.split(',').map(item => item.trim());
   return [...new Set(items)].filter(item => item !== '');
+}
+
+export function createListSchema(
+  itemSchema: z.ZodType<string, string>
+): z.ZodType<string[], string | undefined> {
+  return z.string().default('').transform(splitList).pipe(z.array(itemSchema));
 }

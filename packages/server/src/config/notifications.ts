@@ -1,7 +1,7 @@
 import { DEFAULT_LOCALE, emailSchema, localeSchema } from '@fobless/shared';
 import { z } from 'zod';
 import { normalizePhoneNumber } from '../helpers/phoneNumbers';
-import { splitList } from './environment';
+import { createListSchema } from './environment';
 
 /** Each group is set completely or not at all. */
 const VARIABLE_GROUPS = [
@@ -23,11 +23,7 @@ export const notificationsConfigSchema = z
     VAPID_PUBLIC_KEY: z.base64url().length(87).optional(),
     VAPID_PRIVATE_KEY: z.base64url().length(43).optional(),
     VAPID_SUBJECT: z.url({ protocol: /^(https|mailto)$/ }).optional(),
-    PUSH_ALLOWED_HOSTS: z
-      .string()
-      .toLowerCase()
-      .transform(splitList)
-      .default([]),
+    PUSH_ALLOWED_HOSTS: createListSchema(z.string().toLowerCase()),
     ASSISTANCE_EMAIL: emailSchema.optional(),
     ASSISTANCE_PHONE: z
       .string()

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { portSchema, splitList } from './environment';
+import { createListSchema, portSchema } from './environment';
 
 const cidrSchema = z.union([z.cidrv4(), z.cidrv6()], {
   error: 'expected address ranges such as 10.20.0.0/16',
@@ -8,11 +8,7 @@ const cidrSchema = z.union([z.cidrv4(), z.cidrv6()], {
 export const teltonikaConfigSchema = z
   .object({
     TELTONIKA_PORT: portSchema.optional(),
-    TELTONIKA_ALLOWED_CIDRS: z
-      .string()
-      .transform(splitList)
-      .pipe(z.array(cidrSchema))
-      .default([]),
+    TELTONIKA_ALLOWED_CIDRS: createListSchema(cidrSchema),
     TELTONIKA_TLS_CERT_FILE: z.string().optional(),
     TELTONIKA_TLS_KEY_FILE: z.string().optional(),
   })

@@ -22,6 +22,7 @@ describe('parseConfig', () => {
     ['PUBLIC_URL', 'https://example.com/?app=cars'],
     ['SMTP_URL', 'https://mail.example.com'],
     ['PORT', 'eighty'],
+    ['TRUST_PROXY', 'nginx'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => parseConfig({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(
       `${name} is invalid`
@@ -33,9 +34,10 @@ describe('parseConfig', () => {
     ['TRUST_PROXY', undefined, false],
     ['TRUST_PROXY', '1', 1],
     ['TRUST_PROXY', 'true', true],
-    ['TRUST_PROXY', 'loopback', 'loopback'],
+    ['TRUST_PROXY', 'loopback', ['loopback']],
+    ['TRUST_PROXY', '::1, 10.0.0.0/8', ['::1', '10.0.0.0/8']],
   ])('reads %s=%s as %j', (name, value, expected) => {
-    expect(parseConfig({ ...VALID_ENVIRONMENT, [name]: value })[name]).toBe(
+    expect(parseConfig({ ...VALID_ENVIRONMENT, [name]: value })[name]).toEqual(
       expected
     );
   });
