@@ -78,6 +78,17 @@ test('says that every trip has a purpose once the review is done', async ({
   await expect(portal.getText('Every trip has a purpose')).toBeVisible();
 });
 
+test('says that every trip has a driver once the last is assigned', async ({
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ tripCount: 1, filterQuery: '&driver=unknown' });
+
+  await portal.getField('Driver').selectOption('Anna Nováková');
+
+  await expect(portal.getText('Every trip has a driver')).toBeVisible();
+});
+
 test('selects a range of trips with the keyboard', async ({
   page,
   portal,

@@ -125,6 +125,17 @@ definePortalScreenshots(
 );
 
 definePortalScreenshots(
+  'review',
+  async ({ stack, backend, portal, t, captureScreen }) => {
+    const { owner } = await createLogbook({ stack, backend }, { tripCount: 1 });
+    await portal.signIn(owner, `${MARCH_2024}&purpose=unset`);
+    await portal.getField(t('logbook.fields.purpose')).selectOption('business');
+    await portal.getText(t('logbook.empty.unsetPurpose.title')).waitFor();
+    await captureScreen('review-done');
+  }
+);
+
+definePortalScreenshots(
   'unsaved edits',
   async ({ page, stack, backend, portal, t, captureScreen }) => {
     const { owner } = await createLogbook(

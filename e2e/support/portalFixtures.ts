@@ -24,9 +24,9 @@ export const test = baseTest.extend({
 
   /** Creates a logbook and opens it as its owner. `getNewestTrip` reads what the server has stored. */
   openLogbook: ({ stack, backend, portal }, provideFixture) =>
-    provideFixture(async options => {
+    provideFixture(async ({ filterQuery = '', ...options } = {}) => {
       const { owner, car } = await createLogbook({ stack, backend }, options);
-      await portal.signIn(owner, MARCH_2024);
+      await portal.signIn(owner, MARCH_2024 + filterQuery);
       await portal.getTrip(0).waitFor();
       async function getNewestTrip() {
         const page = await backend.callApi(

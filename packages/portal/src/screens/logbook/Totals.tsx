@@ -29,10 +29,24 @@ function Tile({ label, value, detail, tone }: TileProps): ReactNode {
   );
 }
 
+/** Links to the trips without a purpose, unless they are already listed. */
+function UnsetTripCount({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation();
+  const { filters, getLogbookLink } = useFilters();
+  if (filters.purpose === 'unset') {
+    return t('logbook.tripCount', { count });
+  }
+  return (
+    <Link className="stretched-link" to={getLogbookLink({ purpose: 'unset' })}>
+      {t('logbook.totals.review', { count })}
+      <ArrowRight size={14} />
+    </Link>
+  );
+}
+
 function TotalTiles({ totals }: { totals: LogbookTotals }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { getLogbookLink } = useFilters();
   const { byPurpose, tripCountWithoutCost } = totals;
   const hasUnsetTrips = byPurpose.unset.tripCount > 0;
   const percents = apportionInteger(
@@ -62,15 +76,7 @@ function TotalTiles({ totals }: { totals: LogbookTotals }): ReactNode {
         <Tile
           {...getPurposeTileProps('unset')}
           tone="warning"
-          detail={
-            <Link
-              className="stretched-link"
-              to={getLogbookLink({ purpose: 'unset' })}
-            >
-              {t('logbook.totals.review', { count: byPurpose.unset.tripCount })}
-              <ArrowRight size={14} />
-            </Link>
-          }
+          detail={<UnsetTripCount count={byPurpose.unset.tripCount} />}
         />
       ) : (
         <Tile {...getPurposeTileProps('unset')} />

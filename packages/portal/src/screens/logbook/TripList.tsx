@@ -11,6 +11,7 @@ import type { Filters } from '../../helpers/filters';
 import { useMediaQuery } from '../../hooks/useMediaQuery';
 import { useTripPages } from '../../hooks/useTripPages';
 import { useTripSelection } from '../../hooks/useTripSelection';
+import { NoMatchBanner } from './NoMatchBanner';
 import { NoTripsState } from './NoTripsState';
 import { Pager } from './Pager';
 import { TripCards } from './TripCards';
@@ -49,6 +50,7 @@ export function TripList({ filters, totals }: TripListProps): ReactNode {
       {trips && (
         <QueryErrorBanner title={t('logbook.totals.failed')} query={totals} />
       )}
+      {trips && totals.data?.tripCount === 0 && <NoMatchBanner />}
       <Card
         ref={cardRef}
         aria-label={t('logbook.trips')}
