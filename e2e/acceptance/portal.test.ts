@@ -62,6 +62,19 @@ test('sets the purpose of the trips on all pages', async ({
   await expect(portal.getField('Totals')).toContainText('Business5,200.0 km');
 });
 
+test('shows the previous page when a bulk edit empties the last', async ({
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ tripCount: 51, filterQuery: '&purpose=unset' });
+  await portal.clickButton('Older trips');
+
+  await portal.getField('Select trip: 1 Mar 2024, 09:00').click();
+  await portal.clickButton('Business');
+
+  await expect(portal.getTrip(0)).toContainText('26 Mar');
+});
+
 test('says that every trip has a purpose once the review is done', async ({
   page,
   portal,

@@ -27,6 +27,10 @@ export function useTripPages(filters: Filters, tripCount: number): TripPages {
   );
   const nextCursor = page.data?.nextCursor;
   const pageNumber = cursors.length + 1;
+  // A bulk edit can take every trip of the last page out of the filters.
+  if (pageNumber > 1 && page.data?.items.length === 0) {
+    setCursors(cursors.slice(0, -1));
+  }
   return {
     ...page,
     data: page.data?.items,

@@ -42,7 +42,7 @@ export function TripList({ filters, totals }: TripListProps): ReactNode {
     }
   }
 
-  if (trips?.length === 0 && pages.pageNumber === 1) {
+  if (trips?.length === 0) {
     return <NoTripsState />;
   }
   return (
