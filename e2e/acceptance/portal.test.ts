@@ -164,6 +164,20 @@ test('saves an edit made offline once the connection is back', async ({
   await expect.poll(getNewestTrip).toMatchObject({ purpose: 'private' });
 });
 
+test('refuses to export while an edit cannot be saved', async ({
+  page,
+  portal,
+  openLogbook,
+}) => {
+  await openLogbook({ tripCount: 1 });
+  await page.route('**/trips/*', route => route.abort());
+  await portal.getField('Note').fill('Client visit');
+
+  await portal.clickButton('CSV');
+
+  await expect(portal.getText('The export failed')).toBeVisible();
+});
+
 test('saves an edit after its ended session is renewed', async ({
   page,
   portal,

@@ -10,7 +10,7 @@ import type {
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useSelectedCar } from '../context/CarContext';
 import type { Filters } from '../helpers/filters';
-import { waitForQueuedDrafts } from '../store/saveQueuedDrafts';
+import { flushDrafts } from '../store/saveQueuedDrafts';
 import { tripsApi } from '../store/tripsApi';
 import { useAction } from './useAction';
 import type { Action } from './useAction';
@@ -46,8 +46,8 @@ export function useLogbookExport(
   const { locale } = useSettings();
   const [downloadLogbook] = tripsApi.useDownloadLogbookMutation();
   return useAction(async format => {
-    // The click that starts an export also commits the field that had the focus.
-    await waitForQueuedDrafts(store);
+    // The file must hold every edit on screen. The click has committed the field that had the focus.
+    await flushDrafts(store);
     await downloadLogbook({ ...filters, format, locale }).unwrap();
   });
 }

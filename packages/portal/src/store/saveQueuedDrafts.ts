@@ -3,7 +3,11 @@ import type { Trip } from '@fobless/shared';
 import type { Store } from '@reduxjs/toolkit';
 import { getTripChanges } from '../helpers/drafts';
 import type { Draft } from '../helpers/drafts';
-import { draftSettled, queueStateChanged } from './draftsSlice';
+import {
+  draftSettled,
+  failedDraftsQueued,
+  queueStateChanged,
+} from './draftsSlice';
 import type { PortalDispatch, PortalState } from './rootReducer';
 import { tripsApi } from './tripsApi';
 
@@ -82,4 +86,15 @@ export function waitForQueuedDrafts(store: Store<PortalState>): Promise<void> {
     const unsubscribe = store.subscribe(resolveIfDone);
     resolveIfDone();
   });
+}
+
+/** Retries the failed drafts too. Rejects with the error of a draft that is still unsaved. */
+export async function flushDrafts(store: Store<PortalState>): Promise<void> {
+  store.dispatch(failedDraftsQueued());
+  await waitForQueuedDrafts(store);
+  const error = findDraftInState(store, 'failed')?.error;
+  if (error) {
+    // eslint-disable-next-line @typescript-eslint/only-throw-error -- Like `unwrap()`, it rejects with a RequestError.
+    throw error;
+  }
 }
