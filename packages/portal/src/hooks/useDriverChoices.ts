@@ -16,7 +16,8 @@ export function useDriverChoices({
 }: Trip): DriverChoices {
   const { role, userId } = useSelectedCar().car.access;
   const isOwner = role === 'owner';
-  const drivers: DriverChoices['drivers'] = useDrivers().filter(
+  const { data: carDrivers = [] } = useDrivers();
+  const drivers: DriverChoices['drivers'] = carDrivers.filter(
     ({ id }) => isOwner || id === userId
   );
   if (

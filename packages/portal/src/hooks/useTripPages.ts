@@ -2,6 +2,7 @@ import { getRemoteData } from '@fobless/shared';
 import type { RemoteData, Trip } from '@fobless/shared';
 import { useState } from 'react';
 import type { Filters } from '../helpers/filters';
+import { dropStaleData } from '../helpers/remoteData';
 import { tripsApi } from '../store/tripsApi';
 
 const TRIPS_PER_PAGE = 50;
@@ -18,13 +19,12 @@ export interface TripPages extends RemoteData<Trip[]> {
 export function useTripPages(filters: Filters, tripCount: number): TripPages {
   // The cursor of each page after the first, up to the current one.
   const [cursors, setCursors] = useState<string[]>([]);
-  const page = getRemoteData(
-    tripsApi.useListTripsQuery({
-      ...filters,
-      limit: TRIPS_PER_PAGE,
-      cursor: cursors.at(-1),
-    })
-  );
+  const query = tripsApi.useListTripsQuery({
+    ...filters,
+    limit: TRIPS_PER_PAGE,
+    cursor: cursors.at(-1),
+  });
+  const page = dropStaleData(getRemoteData(query));
   const nextCursor = page.data?.nextCursor;
   const pageNumber = cursors.length + 1;
   // A bulk edit can take every trip of the last page out of the filters.

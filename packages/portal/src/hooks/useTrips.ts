@@ -10,6 +10,7 @@ import type {
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useSelectedCar } from '../context/CarContext';
 import type { Filters } from '../helpers/filters';
+import { dropStaleData } from '../helpers/remoteData';
 import { flushDrafts } from '../store/saveQueuedDrafts';
 import { tripsApi } from '../store/tripsApi';
 import { useAction } from './useAction';
@@ -18,11 +19,13 @@ import { usePortalStore } from './usePortalStore';
 import { useSettings } from './useSettings';
 
 export function useLogbookTotals(filters: Filters): RemoteData<LogbookTotals> {
-  return getRemoteData(tripsApi.useGetTotalsQuery(filters));
+  return dropStaleData(getRemoteData(tripsApi.useGetTotalsQuery(filters)));
 }
 
 export function useUsage({ carId, period }: Filters): RemoteData<Usage> {
-  return getRemoteData(tripsApi.useGetUsageQuery({ carId, period }));
+  return dropStaleData(
+    getRemoteData(tripsApi.useGetUsageQuery({ carId, period }))
+  );
 }
 
 /** Requests nothing while `tripId` is null. */
@@ -31,12 +34,11 @@ export function useTripDetails(tripId: string | null): RemoteData<TripDetails> {
 }
 
 /** The selected car's drivers. Every row uses it, so mounting does not refetch. */
-export function useDrivers(): TripDriver[] {
+export function useDrivers(): RemoteData<TripDriver[]> {
   const { car } = useSelectedCar();
-  const query = tripsApi.useListDriversQuery(car.id, {
-    refetchOnMountOrArgChange: false,
-  });
-  return query.currentData ?? [];
+  return getRemoteData(
+    tripsApi.useListDriversQuery(car.id, { refetchOnMountOrArgChange: false })
+  );
 }
 
 export function useLogbookExport(

@@ -8,10 +8,11 @@ import { useDrivers } from '../../hooks/useTrips';
 export function DriverFilter(): ReactNode {
   const { t } = useTranslation();
   const { filters, changeFilters } = useFilters();
+  const { data: drivers = [] } = useDrivers();
   const value = filters.driverUserId ?? '';
   const options = [
     { value: '', label: t('filters.allDrivers') },
-    ...useDrivers().map(({ id, displayName }) => ({
+    ...drivers.map(({ id, displayName }) => ({
       value: id,
       label: displayName,
     })),

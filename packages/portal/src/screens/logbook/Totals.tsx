@@ -113,7 +113,6 @@ export function Totals({
   totals: RemoteData<LogbookTotals>;
 }): ReactNode {
   const { t } = useTranslation();
-  // Totals from before a failed refetch may lack the latest edit, so they are not shown.
   if (totals.error || totals.data?.tripCount === 0) {
     return null;
   }

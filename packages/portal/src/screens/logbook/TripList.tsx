@@ -10,6 +10,7 @@ import { moveFocusInColumn } from '../../helpers/columnFocus';
 import type { Filters } from '../../helpers/filters';
 import { useMediaQuery } from '../../hooks/useMediaQuery';
 import { useTripPages } from '../../hooks/useTripPages';
+import { useDrivers } from '../../hooks/useTrips';
 import { useTripSelection } from '../../hooks/useTripSelection';
 import { NoMatchBanner } from './NoMatchBanner';
 import { NoTripsState } from './NoTripsState';
@@ -32,6 +33,7 @@ export function TripList({ filters, totals }: TripListProps): ReactNode {
   const tripCount = totals.data?.tripCount ?? 0;
   const pages = useTripPages(filters, tripCount);
   const trips = pages.data;
+  const drivers = useDrivers();
   const selection = useTripSelection(filters, trips);
   const [openTripId, setOpenTripId] = useState<string | null>(null);
   const Rows = useMediaQuery(TABLE_MEDIA_QUERY) ? TripTable : TripCards;
@@ -48,9 +50,15 @@ export function TripList({ filters, totals }: TripListProps): ReactNode {
   return (
     <>
       {trips && (
-        <QueryErrorBanner title={t('logbook.totals.failed')} query={totals} />
+        <>
+          {totals.data?.tripCount === 0 && <NoMatchBanner />}
+          <QueryErrorBanner title={t('logbook.totals.failed')} query={totals} />
+          <QueryErrorBanner
+            title={t('logbook.driversFailed')}
+            query={drivers}
+          />
+        </>
       )}
-      {trips && totals.data?.tripCount === 0 && <NoMatchBanner />}
       <Card
         ref={cardRef}
         aria-label={t('logbook.trips')}
