@@ -93,11 +93,11 @@ definePortalScreenshots(
 
 definePortalScreenshots(
   'as a driver',
-  async ({ page, portal, t, captureScreen, signInSeedUser }) => {
+  async ({ portal, captureScreen, signInSeedUser }) => {
     const { user } = await signInSeedUser('driver');
     await portal.signIn({ ...user, password: SEED_PASSWORD });
     await captureScreen('driver-logbook');
-    await page.getByRole('link', { name: t('usage.title') }).click();
+    await portal.openPage('/usage');
     await captureScreen('driver-usage');
     await portal.openPage('?car=unknown');
     await captureScreen('driver-unknown-car');

@@ -7,6 +7,8 @@ import { usePortalStore } from './usePortalStore';
 
 export interface TripSelection {
   selectedIds: ReadonlySet<string>;
+  /** False if the user may edit no trip of the page. */
+  canSelectPage: boolean;
   isPageSelected: boolean;
   /** With `extendsRange`, the trips up to the one toggled last change too. */
   toggleTrip: (tripId: string, extendsRange: boolean) => void;
@@ -33,8 +35,9 @@ export function useTripSelection(
   const [listAllTrips] = tripsApi.useListAllTripsMutation();
   const [setTripsPurpose] = tripsApi.useSetTripsPurposeMutation();
   const pageIds = listEditableIds(pageTrips);
+  const canSelectPage = pageIds.length > 0;
   const isPageSelected =
-    pageIds.length > 0 && pageIds.every(id => selectedIds.has(id));
+    canSelectPage && pageIds.every(id => selectedIds.has(id));
 
   function setSelected(ids: string[], isSelected: boolean): void {
     const otherIds = [...selectedIds].filter(id => !ids.includes(id));
@@ -50,6 +53,7 @@ export function useTripSelection(
 
   return {
     selectedIds,
+    canSelectPage,
     isPageSelected,
     toggleTrip(tripId, extendsRange) {
       setSelected(

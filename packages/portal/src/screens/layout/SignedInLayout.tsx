@@ -7,6 +7,7 @@ import { NavLink, Outlet, useSearchParams } from 'react-router';
 import { Avatar } from '../../components/Avatar';
 import { Brand } from '../../components/Brand';
 import { getCarAndPeriodSearch } from '../../helpers/filters';
+import { useCars } from '../../hooks/useCars';
 import { AccountDialog } from './AccountDialog';
 import { ConnectionBanner } from './ConnectionBanner';
 import styles from './SignedInLayout.module.css';
@@ -16,6 +17,7 @@ export function SignedInLayout({ user }: { user: User }): ReactNode {
   const [isAccountOpen, setIsAccountOpen] = useState(false);
   const [searchParams] = useSearchParams();
   const search = getCarAndPeriodSearch(searchParams);
+  const ownsNoCar = useCars().data?.every(car => car.access.role !== 'owner');
   return (
     <div className={styles.layout}>
       <header className={styles.header}>
@@ -27,10 +29,12 @@ export function SignedInLayout({ user }: { user: User }): ReactNode {
             <BookOpen size={20} />
             {t('logbook.title')}
           </NavLink>
-          <NavLink to={{ pathname: '/usage', search }}>
-            <ChartPie size={20} />
-            {t('usage.title')}
-          </NavLink>
+          {!ownsNoCar && (
+            <NavLink to={{ pathname: '/usage', search }}>
+              <ChartPie size={20} />
+              {t('usage.title')}
+            </NavLink>
+          )}
         </nav>
         <button
           type="button"

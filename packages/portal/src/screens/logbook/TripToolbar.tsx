@@ -39,6 +39,7 @@ export function TripToolbar({
         data-column="selection"
         label={t('logbook.selection.page')}
         checked={selection.isPageSelected || (hasSelection && 'mixed')}
+        disabled={!selection.canSelectPage}
         onClick={selection.togglePage}
       />
       {hasSelection ? (
