@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
-import { Outlet } from 'react-router';
+import { Outlet, ScrollRestoration } from 'react-router';
 import { useUnloadGuard } from '../../hooks/useDrafts';
 import { useSettingsEffects } from '../../hooks/useSettings';
 
 export function RootLayout(): ReactNode {
   useSettingsEffects();
   useUnloadGuard();
-  return <Outlet />;
+  return (
+    <>
+      <Outlet />
+      <ScrollRestoration />
+    </>
+  );
 }
