@@ -11,15 +11,19 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import { useSignIn } from '../../hooks/useSession';
 
 interface PasswordFormProps {
+  defaultEmail: string;
   onLinkSent: (email: string) => void;
 }
 
-export function PasswordForm({ onLinkSent }: PasswordFormProps): ReactNode {
+export function PasswordForm({
+  defaultEmail,
+  onLinkSent,
+}: PasswordFormProps): ReactNode {
   const { t } = useTranslation();
   const { signInWithPassword, requestMagicLink } = useSignIn();
   const form = useRequestForm(
     loginRequestSchema,
-    { email: '', password: '' },
+    { email: defaultEmail, password: '' },
     signInWithPassword
   );
   const sendLink = useAction(async () => {

@@ -13,13 +13,19 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { status } = useSession();
   const hasDrafts = useHasDrafts();
-  const [linkRecipient, setLinkRecipient] = useState<string | null>(null);
+  const [linkRecipient, setLinkRecipient] = useState('');
+  const [isLinkSent, setIsLinkSent] = useState(false);
 
-  if (linkRecipient) {
+  function handleLinkSent(email: string): void {
+    setLinkRecipient(email);
+    setIsLinkSent(true);
+  }
+
+  if (isLinkSent) {
     return (
       <LinkSentScreen
         email={linkRecipient}
-        onBack={() => setLinkRecipient(null)}
+        onBack={() => setIsLinkSent(false)}
       />
     );
   }
@@ -32,7 +38,7 @@ export function SignInScreen(): ReactNode {
           message={t(hasDrafts ? 'auth.expiredWithDrafts' : 'auth.expired')}
         />
       )}
-      <PasswordForm onLinkSent={setLinkRecipient} />
+      <PasswordForm defaultEmail={linkRecipient} onLinkSent={handleLinkSent} />
     </CenteredLayout>
   );
 }
