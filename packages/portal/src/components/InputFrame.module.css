@@ -36,9 +36,14 @@
     :is(input, textarea) {
       padding: calc((var(--cell-control-height) - 1lh) / 2) 8px;
     }
+    /* The fifth line fades, which shows that the text is cut off. */
     textarea:not(:focus) {
-      max-height: calc(var(--cell-control-height) + 3lh);
+      max-height: calc(var(--cell-control-height) + 4lh);
       overflow: hidden;
+      mask-image: linear-gradient(
+        black calc(var(--cell-control-height) + 3lh),
+        transparent
+      );
     }
     &:hover:has(:read-write) {
       background: var(--hover-tint);

@@ -31,8 +31,9 @@
     border-radius: var(--radius-small);
     color: var(--tone);
 
+    /* A tone marks a missing value, which keeps its chevron. */
     @media (hover: hover) {
-      &:not(:hover, :focus-within) .chevron {
+      &:not(:hover, :focus-within, [data-tone]) .chevron {
         visibility: hidden;
       }
     }

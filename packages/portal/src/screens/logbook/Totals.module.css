@@ -7,7 +7,9 @@
     grid-template-columns: repeat(3, 1fr);
   }
   @media (width <= 40rem) {
-    grid-template-columns: repeat(auto-fit, minmax(max(8rem, 34%), 1fr));
+    /* Unlike a grid's columns, flex items grow or wrap for a long amount. */
+    display: flex;
+    flex-wrap: wrap;
     gap: 8px;
   }
 }
@@ -28,6 +30,7 @@
     font-weight: 600;
   }
   @media (width <= 40rem) {
+    flex: 1 1 max(8rem, 34%);
     padding: 10px 12px;
   }
 }

@@ -18,6 +18,13 @@
     text-overflow: ellipsis;
     white-space: nowrap;
   }
+  /* A cell is too narrow for both the suggestion and the placeholder. */
+  [data-variant='cell'] > & {
+    max-width: 80%;
+  }
+  [data-variant='cell'] > input:has(+ &)::placeholder {
+    opacity: 0;
+  }
   [data-variant='field'] > & {
     min-height: 38px;
     margin-right: 4px;
