@@ -1,4 +1,4 @@
-// What the app and the portal share. The server uses only `tripTotals`, for the XLSX logbook.
+// What the app and the portal share, and the server does not need.
 export * from './addressBreaks';
 export * from './appearance';
 export * from './formatCache';
@@ -7,4 +7,3 @@ export * from './personColors';
 export * from './remoteData';
 export * from './requestError';
 export * from './text';
-export * from './tripTotals';
