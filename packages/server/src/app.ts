@@ -18,6 +18,7 @@ export function createApp(context: Context): Express {
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
   app.use(createSecurityHeaders(context.config));
+  app.get('/', (_request, response) => response.redirect('/portal'));
   app.use('/portal', createPortalRouter(PORTAL_BUILD_DIRECTORY));
   app.use(createJsonBodyParser());
   app.use(createRouter(context));

@@ -24,6 +24,12 @@ describe('HTTP application', () => {
     });
   });
 
+  it("leads from the server's bare address to the portal", async () => {
+    const response = await createApiClient().get('/');
+
+    expect(response.get('Location')).toBe('/portal');
+  });
+
   it('sets security headers', async () => {
     const { headers } = await createApiClient().get('/health');
 
