@@ -69,7 +69,7 @@ async function shiftRentalStart(
   );
   await queryRows(
     db,
-    'UPDATE bookings SET start_at = $2 WHERE access_id = $1',
+    'UPDATE bookings SET start_at = $2, held_from = $2 WHERE access_id = $1',
     [renter.id, renter.validFrom]
   );
   await publishSharingChange(db, carId);
