@@ -113,11 +113,13 @@ defineScreenshots(
     const { t } = phone;
     const { owner, car } = await backend.pairCar();
     const { driver } = await addDriver(backend, owner, car);
+    await backend.setClockOffset(-2 * HOUR_MS);
     await createBooking(backend, driver, {
       carId: car.id,
       startAt: new Date(Date.now() - 2 * HOUR_MS),
       endAt: new Date(Date.now() + HOUR_MS),
     });
+    await backend.setClockOffset(0);
     const previousTrip = await driveTrip(backend, owner, car);
     await backend.callApi(owner, 'PATCH', `/trips/${previousTrip.id}`, {
       driverUserId: owner.id,
