@@ -1,4 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
+import { addDriver } from '@fobless/dev/src/testing/sharing';
+import { driveShortTrip } from '@fobless/dev/src/testing/trips';
 import { createLogbook, MARCH_2024 } from '../support/logbook';
 import { expect, test } from '../support/portalFixtures';
 
@@ -138,6 +140,27 @@ test('moves the cost of an Unknown trip to its driver', async ({
   await expect(page.getByRole('row', { name: 'Anna Nováková' })).toContainText(
     '50%€10.73'
   );
+});
+
+test("saves a driver's claim once they confirm it", async ({
+  page,
+  backend,
+  portal,
+}) => {
+  const { owner, car } = await backend.pairCar();
+  const { driver } = await addDriver(backend, owner, car);
+  await driveShortTrip(backend, owner, car);
+  await portal.signIn(driver, '?period=all');
+  await portal.openTrip(0);
+  await portal
+    .getField('Driver', page.getByRole('dialog'))
+    .selectOption('Tomáš Novák');
+
+  await portal.clickButton('Yes, it was me');
+
+  await expect(
+    portal.getField('Note', page.getByRole('dialog'))
+  ).toBeEditable();
 });
 
 test('shows no amount when no trip has a cost', async ({

@@ -93,10 +93,16 @@ definePortalScreenshots(
 
 definePortalScreenshots(
   'as a driver',
-  async ({ portal, captureScreen, signInSeedUser }) => {
+  async ({ page, portal, t, captureScreen, signInSeedUser }) => {
     const { user } = await signInSeedUser('driver');
     await portal.signIn({ ...user, password: SEED_PASSWORD });
     await captureScreen('driver-logbook');
+    await portal.openPage('?period=all&driver=unknown');
+    await portal.openTrip(0);
+    await portal
+      .getField(t('logbook.fields.driver'), page.getByRole('dialog'))
+      .selectOption(user.id);
+    await captureScreen('driver-claim');
     await portal.openPage('/usage');
     await captureScreen('driver-usage');
     await portal.openPage('?car=unknown');

@@ -1,6 +1,6 @@
 import { X } from 'lucide-react';
 import { useEffect, useId, useRef } from 'react';
-import type { MouseEvent, ReactNode } from 'react';
+import type { MouseEvent, ReactNode, SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import styles from './Dialog.module.css';
 import { IconButton } from './IconButton';
@@ -45,13 +45,19 @@ export function Dialog({
     }
   }
 
+  // React would pass the event on to a dialog around this one.
+  function handleClose(event: SyntheticEvent): void {
+    event.stopPropagation();
+    onClose();
+  }
+
   return (
     <dialog
       ref={dialogRef}
       className={styles.dialog}
       data-placement={placement}
       aria-labelledby={titleId}
-      onClose={onClose}
+      onClose={handleClose}
       onMouseDown={closeOnBackdropPress}
     >
       {isOpen && (

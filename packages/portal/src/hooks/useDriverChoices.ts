@@ -6,6 +6,8 @@ interface DriverChoices {
   /** Always holds the trip's own driver, if it has one. */
   drivers: Pick<TripDriver, 'id' | 'displayName'>[];
   canChange: boolean;
+  /** The user's own id if choosing it would claim the trip, and otherwise null. */
+  claimantId: string | null;
 }
 
 /** The owner assigns a trip to anyone. Others can only claim an Unknown one. */
@@ -27,5 +29,9 @@ export function useDriverChoices({
   ) {
     drivers.push({ id: driverUserId, displayName: driverName });
   }
-  return { drivers, canChange: isOwner || canClaim };
+  return {
+    drivers,
+    canChange: isOwner || canClaim,
+    claimantId: canClaim && !isOwner ? userId : null,
+  };
 }
