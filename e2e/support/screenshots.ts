@@ -22,6 +22,7 @@ const AXE_VARIANTS = ['light', 'dark'];
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // A phone app has no document title, and its scroll views need no keyboard focus.
 const BROWSER_ONLY_RULES = ['document-title', 'scrollable-region-focusable'];
+const TOP_DIALOG_SELECTOR = 'dialog[open]:not(:has(dialog[open]))';
 
 // The error states refuse or abort requests, which Chromium logs, and inject one error.
 const EXPECTED_MESSAGE_PATTERN =
@@ -30,9 +31,9 @@ const EXPECTED_MESSAGE_PATTERN =
 /** Returns one line for each element that violates a WCAG rule. */
 async function findAxeViolations(page) {
   // The page behind a modal dialog is inert and dimmed.
-  const hasOpenDialog = await page.locator('dialog[open]').isVisible();
+  const hasOpenDialog = await page.locator(TOP_DIALOG_SELECTOR).isVisible();
   const { violations } = await new AxeBuilder({ page })
-    .include(hasOpenDialog ? 'dialog[open]' : 'html')
+    .include(hasOpenDialog ? TOP_DIALOG_SELECTOR : 'html')
     .options({ resultTypes: ['violations'] })
     .withTags(AXE_TAGS)
     .disableRules(BROWSER_ONLY_RULES)
