@@ -11,6 +11,7 @@
   background: var(--surface);
   color: var(--text);
   font-size: 1rem;
+  white-space: normal;
   box-shadow: var(--shadow);
   animation: enter var(--motion);
 
