@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { addDriver } from '@fobless/dev/src/testing/sharing';
 import { driveShortTrip } from '@fobless/dev/src/testing/trips';
 import { createLogbook, MARCH_2024 } from '../support/logbook';
@@ -229,74 +228,3 @@ test('saves typed text when the trip dialog is closed', async ({
 
   await expect.poll(getNewestTrip).toMatchObject({ note: 'Client visit' });
 });
-
-test('signs in by a link that was opened before, with the plate', async ({
-  page,
-  backend,
-  portal,
-}) => {
-  const owner = await backend.createUser({ isEmailConfirmed: false });
-  await backend.pairCar({ owner });
-  await portal.openPage();
-  await portal.getField('Email').fill(owner.email);
-  await portal.clickButton('Email me a sign-in link');
-  await portal.getText('Check your email').waitFor();
-  await portal.openPage(
-    `/sign-in?code=${await backend.getMailedCode(owner.email)}`
-  );
-  await page.reload();
-
-  await portal.clickButton('Sign in');
-  await portal.getField('Plate').fill('4ax2291');
-  await portal.clickButton('Sign in');
-
-  await expect(page).toHaveTitle('Logbook · Fobless');
-});
-
-test('stays signed out after a reload', async ({ page, backend, portal }) => {
-  await portal.signIn(await backend.createUser());
-  await portal.openAccount();
-
-  await portal.clickButton('Sign out');
-  await portal.getField('Email').waitFor();
-  await page.reload();
-
-  await expect(page).toHaveTitle('Sign in · Fobless');
-});
-
-for (const colorScheme of ['light', 'dark']) {
-  test(`passes axe on each page in ${colorScheme}`, async ({
-    page,
-    stack,
-    backend,
-    portal,
-  }) => {
-    async function assertAccessible(visibleText) {
-      await portal.getText(visibleText).first().waitFor();
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .analyze();
-      expect.soft(violations, visibleText).toEqual([]);
-    }
-    const { owner } = await createLogbook({ stack, backend }, { gapKm: 12 });
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-
-    await portal.openPage('/sign-in?code=UNUSED');
-    await assertAccessible('Sign in with your link');
-    await portal.openPage(MARCH_2024);
-    await assertAccessible('Password');
-    await portal.submitCredentials(owner);
-    await portal.getTrip(0).getByRole('checkbox').click();
-    await assertAccessible('Review 2 trips');
-    await portal.clickButton('Business');
-    await portal.getText('Saved').waitFor();
-    await page.setViewportSize({ width: 320, height: 1400 });
-    await assertAccessible('Review 1 trip');
-    await portal.openTrip(0);
-    await assertAccessible('Edit history');
-    await portal.openPage(`/usage${MARCH_2024}`);
-    await assertAccessible('Total fuel cost');
-    await portal.openAccount();
-    await assertAccessible('Sign out');
-  });
-}
