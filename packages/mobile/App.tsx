@@ -23,7 +23,7 @@ interface AppProps {
   initialNavigationState?: InitialState;
 }
 
-/** Stands outside the error boundary, so that an alarm also shows over the recovery screen. */
+/** Mounted outside the error boundary, so that an alarm also shows over the recovery screen. */
 function ForegroundPushes(): null {
   useForegroundPushes();
   return null;

@@ -43,9 +43,9 @@ function useHasCarRoutes(): boolean {
 }
 
 /**
- * Returns a function that opens a car, by default on its dashboard. It goes by
- * way of the car list, which selects the car: an unsaved form can refuse to
- * close, and must then keep the car that it was opened for.
+ * Returns a function that opens a car, by default on its dashboard. It pops to
+ * the car list, which then selects the car. An unsaved form can block that
+ * navigation, and the selected car must then stay unchanged.
  */
 export function useOpenCar(): (carId: string, routes?: StackRoute[]) => void {
   const navigation = useNavigation();
@@ -53,7 +53,7 @@ export function useOpenCar(): (carId: string, routes?: StackRoute[]) => void {
     navigation.navigate('CarList', { carId, routes }, { pop: true });
 }
 
-/** The car list's half of `useOpenCar`. Layout effects keep the list from being painted in between. */
+/** Handles the request that `useOpenCar` passes to the car list. Its layout effects run before the list is painted. */
 export function useOpenCarRequest({
   navigation,
   route: { key, params: request },

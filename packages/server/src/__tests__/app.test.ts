@@ -24,7 +24,7 @@ describe('HTTP application', () => {
     });
   });
 
-  it("leads from the server's bare address to the portal", async () => {
+  it('redirects / to /portal', async () => {
     const response = await createApiClient().get('/');
 
     expect(response.get('Location')).toBe('/portal');

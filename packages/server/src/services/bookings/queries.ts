@@ -126,7 +126,10 @@ export async function insertBooking(
   return id;
 }
 
-/** Stores the state and the times. An end that moves loses its reading, and `held_from` gains no past time. */
+/**
+ * Stores the state and the times. An end that moves loses its reading. An
+ * earlier `startAt` lowers `held_from` no further than to `now`.
+ */
 export async function updateBookingRow(
   db: Database,
   booking: BookingRow,

@@ -114,7 +114,7 @@ export function reportDriverConnection(
     const device = await getOwnDevice(db, userId, id);
     const { carId } = device;
     const access = await requireActiveAccess(db, { userId, carId, now });
-    // The driver of a trip can read it, so a connection must not reach back before the access.
+    // The driver of a trip can read it, so `connectedAt` must not precede the access.
     const startTimes = [getHistoryStartTime(access), access.validFrom];
     if (startTimes.some(time => time !== null && connectedAt < time)) {
       throw createInvalidInputError({ connectedAt: 'outsideAccess' });

@@ -178,7 +178,7 @@ describe('records', () => {
       .toMatchObject([{ startKm: 1000, endKm: 1004 }]);
   });
 
-  it("uses the tracker's own odometer in a next car that reports none", async () => {
+  it("uses the tracker's own odometer after a move to a car without IO 87", async () => {
     const { owner, unit, car, tracker } = await pairTestTracker();
     await tracker.storeRecord({ 87: 48_000_000 });
     const { body: activation } = await owner.api.delete(`/cars/${car.id}`);

@@ -98,7 +98,7 @@ describe('engineLeftOn', () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it('is raised for a stop that follows such a silence', async () => {
+  it('is raised for a stop after the unit went silent while moving', async () => {
     const { reportAt, listAlerts } = await connectAlertingCar();
     await reportAt('12:00', { engineOn: true, odometerKm: 1000 });
     await reportAt('12:09', { engineOn: true, odometerKm: 1008 });
